@@ -1,0 +1,69 @@
+"""Engines and transactions. Services never commit: a request or a command commits once."""
+
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
+
+import anyio
+from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy.orm import Session
+from starlette.concurrency import run_in_threadpool
+
+from alongside.config import DatabaseSettings
+from alongside.errors import ApiError
+
+POOL_SIZE = 10
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        pool_size=POOL_SIZE,
+        # Replaces connections that a PostgreSQL restart closed.
+        pool_pre_ping=True,
+        # Keeps names and notes out of exception messages.
+        hide_parameters=True,
+        connect_args={"connect_timeout": 5},
+    )
+
+
+class Database:
+    """The connection pool of one server process."""
+
+    def __init__(self, database_url: str) -> None:
+        self.engine = create_database_engine(database_url)
+        # Requests wait for a connection on the event loop. Waiting in the pool would occupy the
+        # worker threads that the requests holding a connection need in order to finish.
+        self._connection_semaphore = anyio.Semaphore(POOL_SIZE)
+
+    @asynccontextmanager
+    async def open_session(self) -> AsyncIterator[Session]:
+        """Yield a session that commits on exit. Its methods block: call them in a thread."""
+        async with self._connection_semaphore:
+            session = Session(self.engine, expire_on_commit=False)
+            should_commit = False
+            try:
+                yield session
+                should_commit = True
+            except ApiError as error:
+                should_commit = error.commits_transaction
+                raise
+            finally:
+                with anyio.CancelScope(shield=True):
+                    await run_in_threadpool(_close_session, session, should_commit)
+
+
+def _close_session(session: Session, should_commit: bool) -> None:
+    with session:
+        if should_commit:
+            session.commit()
+
+
+@contextmanager
+def open_command_session() -> Iterator[Session]:
+    """Yield a session on DATABASE_URL that commits on exit, for a command-line command."""
+    engine = create_database_engine(DatabaseSettings().database_url)
+    try:
+        with Session(engine, expire_on_commit=False) as session, session.begin():
+            yield session
+    finally:
+        engine.dispose()

@@ -1,0 +1,49 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from alongside.clock import get_current_time
+from alongside.models.base import ChurchEntity, Entity, VersionedEntity
+
+Role = Literal["leader", "staff", "volunteer"]
+
+
+class Church(Entity):
+    __tablename__ = "churches"
+
+    name: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    row_version: Mapped[int] = mapped_column(BigInteger, default=1)
+    #: The highest `row_version` assigned in this church. Locking this row serializes writers.
+    last_version: Mapped[int] = mapped_column(BigInteger, default=1)
+    #: Part of every cursor; changing it makes every device pull from the beginning.
+    sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
+
+
+class Member(VersionedEntity):
+    __tablename__ = "members"
+
+    #: The member's account, or None once the member has deleted it.
+    auth_uid: Mapped[UUID | None] = mapped_column(ForeignKey("accounts.id"), index=True)
+    display_name: Mapped[str]
+    email: Mapped[str]
+    role: Mapped[Role]
+    active: Mapped[bool] = mapped_column(default=True)
+
+
+Index("uq_members_active_auth_uid", Member.auth_uid, unique=True, postgresql_where=text("active"))
+
+
+class Invite(ChurchEntity):
+    """An open invite. Accepting or revoking it deletes the row."""
+
+    __tablename__ = "invites"
+
+    email: Mapped[str]
+    role: Mapped[Role]
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    expires_at: Mapped[datetime]
