@@ -1,0 +1,133 @@
+"""Device sessions and the rotation of their refresh tokens."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.orm import Session
+
+from alongside.auth.access_tokens import encode_access_token
+from alongside.auth.caller import Caller
+from alongside.auth.credentials import generate_token, hash_token
+from alongside.auth.schemas import Tokens
+from alongside.clock import get_current_time
+from alongside.config import Settings
+from alongside.errors import NoMembershipError, UnauthorizedError
+from alongside.models import Church, DeviceSession, Member, RefreshToken
+
+SESSION_IDLE_TIMEOUT = timedelta(days=90)
+
+_CALLER_STATEMENT = (
+    select(
+        DeviceSession.status,
+        Member.id,
+        Member.church_id,
+        Member.role,
+        Member.active,
+        Church.sync_epoch,
+        Church.last_version,
+    )
+    .outerjoin_from(DeviceSession, Member)
+    .outerjoin(Church)
+    .where(DeviceSession.id == bindparam("device_session_id"))
+)
+
+
+class TokenReuseError(UnauthorizedError):
+    commits_transaction = True
+
+
+def get_caller(session: Session, device_session_id: UUID) -> Caller:
+    """Return the caller of an active device session.
+
+    The errors that make a device clear its data take precedence over the one that does not.
+    """
+    row = session.execute(_CALLER_STATEMENT, {"device_session_id": device_session_id}).first()
+    if row is None:
+        raise UnauthorizedError("the device session does not exist")
+    if row.status == "revoked":
+        raise UnauthorizedError("the device session was revoked", code="device_revoked")
+    if not row.active:
+        raise NoMembershipError
+    if row.status == "ended":
+        raise UnauthorizedError("the device session has ended")
+    return Caller(
+        member_id=row.id,
+        church_id=row.church_id,
+        role=row.role,
+        device_session_id=device_session_id,
+        sync_epoch=row.sync_epoch,
+        last_version=row.last_version,
+    )
+
+
+def start_device_session(
+    session: Session, account_id: UUID, device_name: str | None
+) -> DeviceSession:
+    member_id = session.scalar(
+        select(Member.id).where(Member.auth_uid == account_id, Member.active)
+    )
+    device_session = DeviceSession(
+        account_id=account_id, member_id=member_id, device_name=device_name
+    )
+    session.add(device_session)
+    session.flush()
+    return device_session
+
+
+def issue_tokens(session: Session, settings: Settings, device_session: DeviceSession) -> Tokens:
+    refresh_token = generate_token()
+    session.add(
+        RefreshToken(
+            token_hash=hash_token(refresh_token),
+            device_session_id=device_session.id,
+            predecessor_hash=device_session.last_used_token_hash,
+        )
+    )
+    access_token = encode_access_token(settings, device_session.id)
+    return Tokens(access_token=access_token, refresh_token=refresh_token)
+
+
+def rotate_tokens(session: Session, settings: Settings, refresh_token: str) -> Tokens:
+    """Exchange `refresh_token` for new tokens.
+
+    A response can be lost, so a token stays usable until one of its successors is used.
+    Using it after that indicates theft, and ends the session.
+    """
+    token = session.get(RefreshToken, hash_token(refresh_token))
+    if token is None:
+        raise UnauthorizedError("refreshToken is unknown")
+    device_session = session.get_one(DeviceSession, token.device_session_id, with_for_update=True)
+    get_caller(session, device_session.id)
+
+    now = get_current_time()
+    if now - device_session.refreshed_at > SESSION_IDLE_TIMEOUT:
+        raise UnauthorizedError("refreshToken has expired")
+    if device_session.last_used_token_hash not in (token.token_hash, token.predecessor_hash):
+        device_session.status = "ended"
+        raise TokenReuseError("refreshToken was used after its successor")
+
+    device_session.last_used_token_hash = token.token_hash
+    device_session.refreshed_at = now
+    return issue_tokens(session, settings, device_session)
+
+
+def end_device_session(session: Session, refresh_token: str) -> None:
+    """End the session of `refresh_token`. An unknown token is not an error."""
+    session.execute(
+        update(DeviceSession)
+        .where(
+            DeviceSession.status == "active",
+            DeviceSession.id == RefreshToken.device_session_id,
+            RefreshToken.token_hash == hash_token(refresh_token),
+        )
+        .values(status="ended")
+    )
+
+
+def end_account_sessions(session: Session, account_id: UUID) -> None:
+    session.execute(
+        update(DeviceSession)
+        .where(DeviceSession.status == "active", DeviceSession.account_id == account_id)
+        .values(status="ended")
+    )

@@ -1,0 +1,30 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from alongside.auth.dependencies import CallerDependency
+from alongside.dependencies import SessionDependency
+from alongside.people import service
+from alongside.people.schemas import PeoplePage, PersonDetail
+from alongside.schemas import Text
+
+router = APIRouter(prefix="/people", tags=["people"])
+
+
+@router.get("")
+def list_people(
+    caller: CallerDependency,
+    session: SessionDependency,
+    search: Annotated[Text, Query(max_length=200)] = "",
+    limit: Annotated[int, Query(ge=1, le=500)] = 100,
+    offset: Annotated[int, Query(ge=0, le=10_000_000)] = 0,
+) -> PeoplePage:
+    """List the people in the caller's scope, in alphabetical order."""
+    condition = service.build_search_condition(search)
+    return service.list_people(session, caller, condition, limit, offset)
+
+
+@router.get("/{id}")
+def get_person(id: UUID, caller: CallerDependency, session: SessionDependency) -> PersonDetail:
+    return service.get_person_detail(session, caller, id)

@@ -1,0 +1,89 @@
+from typing import Any
+from uuid import UUID
+
+from alongside.audit.service import record_audit_event
+from alongside.errors import InvalidInputError
+from alongside.media.references import discard_media_file, require_media_file
+from alongside.models import FormerAssignment
+from alongside.people.phone_numbers import is_possible_phone_number
+from alongside.people.search_text import normalize_search_text
+from alongside.sync.fields import merge_fields
+from alongside.sync.rows import CategoryRow, DepartmentRow, HomeGroupRow, PersonRow
+from alongside.sync.rules.base import TableRules
+
+
+class PersonRules(TableRules[PersonRow]):
+    row_type = PersonRow
+    immutable_fields = frozenset({"created_at", "imported"})
+
+    def create_row(self, row_id: UUID, values: dict[str, Any]) -> None:
+        if not self.actor.is_manager and values.get("assignee_id") is None:
+            values = values | {"assignee_id": self.actor.member_id}
+        super().create_row(row_id, values)
+
+    def get_default_values(self, values: dict[str, Any]) -> dict[str, Any]:
+        return {
+            "assignee_id": self.actor.member_id,
+            "created_by": self.actor.member_id,
+            "created_at": self.write_time,
+            "updated_at": self.write_time,
+        }
+
+    def check_write(
+        self, row: PersonRow, previous: PersonRow | None, changed_fields: set[str]
+    ) -> None:
+        former_assignee_id = previous.assignee_id if previous else self.actor.member_id
+        if row.deleted or row.assignee_id != former_assignee_id:
+            self.actor.require_manager()
+        if row.assignee_id and row.assignee_id != former_assignee_id:
+            self.get_active_member(row.assignee_id)
+        if row.phone and "phone" in changed_fields and not is_possible_phone_number(row.phone):
+            raise InvalidInputError("phone has an invalid length for its country code")
+        if row.photo_key is not None and "photo_key" in changed_fields:
+            require_media_file(self.writer.session, row.photo_key, row.id, "photo")
+        if row.home_group_id:
+            self.writer.get_row(HomeGroupRow, row.home_group_id)
+        if row.department_id:
+            self.writer.get_row(DepartmentRow, row.department_id)
+        for category_id in row.category_ids:
+            self.writer.get_row(CategoryRow, category_id)
+
+    def apply_effects(self, row: PersonRow, previous: PersonRow | None) -> None:
+        row.search_name = normalize_search_text(f"{row.first_name} {row.last_name or ''}")
+        if previous is None:
+            return
+        row.updated_at = max(row.updated_at, self.write_time)
+        if previous.photo_key and previous.photo_key != row.photo_key:
+            discard_media_file(self.writer.session, previous.photo_key)
+        if row.assignee_id != previous.assignee_id:
+            self._apply_reassignment(row, previous.assignee_id)
+        if row.deleted:
+            self.writer.record_removal(PersonRow, row.id)
+            record_audit_event(
+                self.writer, self.actor.member_id, "person_deleted", person_id=row.id
+            )
+
+    def _apply_reassignment(self, person: PersonRow, former_assignee_id: UUID | None) -> None:
+        writer = self.writer
+        writer.republish_person_rows(person.id)
+        record_audit_event(
+            writer,
+            self.actor.member_id,
+            "person_reassigned",
+            person_id=person.id,
+            member_id=person.assignee_id,
+        )
+        if former_assignee_id is None:
+            return
+
+        writer.record_removal(PersonRow, person.id, member_id=former_assignee_id)
+        writer.session.merge(
+            FormerAssignment(person_id=person.id, member_id=former_assignee_id, ended_at=writer.now)
+        )
+        # A task always has an assignee, so an unassigned person's tasks go to the actor.
+        values = {"assignee_id": person.assignee_id or self.actor.member_id}
+        for task in writer.list_person_tasks(person.id):
+            if task.assignee_id == former_assignee_id and not task.done:
+                writer.save_row(
+                    merge_fields(task, task.model_copy(update=values), values, writer.now)
+                )

@@ -1,0 +1,139 @@
+"""Interactions, notes and voice notes, which are append-only apart from the edits listed here."""
+
+from typing import Any, ClassVar, TypeVar
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+
+from alongside.clock import convert_to_epoch_ms
+from alongside.errors import ForbiddenError, InvalidInputError
+from alongside.media.references import discard_media_file, require_media_file
+from alongside.models import FormerAssignment
+from alongside.sync.fields import get_creation_time_ms
+from alongside.sync.rows import (
+    InteractionRow,
+    NoteRow,
+    PersonRow,
+    RetractableRow,
+    TimelineRow,
+    VoiceNoteRow,
+)
+from alongside.sync.rules.base import TableRules
+from alongside.sync.scope import is_row_visible
+
+EntryT = TypeVar("EntryT", bound=TimelineRow)
+RetractableT = TypeVar("RetractableT", bound=RetractableRow)
+
+
+class EntryRules(TableRules[EntryT]):
+    #: Fields that the author may set for as long as they are empty.
+    fillable_fields: ClassVar[frozenset[str]] = frozenset()
+
+    def get_writable_row(self, row_id: UUID) -> EntryT:
+        row = self.writer.find_row(self.row_type, row_id)
+        return row if row and self._is_late_entry(row) else super().get_writable_row(row_id)
+
+    def check_write(self, row: EntryT, previous: EntryT | None, changed_fields: set[str]) -> None:
+        if previous is None:
+            if not self._is_late_entry(row):
+                self.get_visible_row(PersonRow, row.person_id)
+            return
+
+        is_author = previous.by_member_id == self.actor.member_id
+        for name in changed_fields:
+            is_empty = getattr(previous, name) in (None, "")
+            if not (name in self.fillable_fields and is_author and is_empty):
+                raise ForbiddenError(f"{to_camel(name)} cannot be changed", code="not_editable")
+
+    def apply_effects(self, row: EntryT, previous: EntryT | None) -> None:
+        if not is_row_visible(self.writer, self.actor, row):
+            # The author's device holds this late entry even if it has pulled the first removal.
+            self.writer.record_removal(PersonRow, row.person_id, member_id=self.actor.member_id)
+
+    def _is_late_entry(self, row: EntryT) -> bool:
+        """Return whether the actor wrote `row` before a reassignment ended their access."""
+        person = self.writer.find_row(PersonRow, row.person_id)
+        if person is None or person.deleted or is_row_visible(self.writer, self.actor, person):
+            return False
+        assignment = self.writer.session.get(FormerAssignment, (person.id, self.actor.member_id))
+        return (
+            assignment is not None
+            and row.by_member_id == self.actor.member_id
+            and get_creation_time_ms(row) < convert_to_epoch_ms(assignment.ended_at)
+        )
+
+
+class InteractionRules(EntryRules[InteractionRow]):
+    row_type = InteractionRow
+    fillable_fields = frozenset({"summary", "duration_min", "call_outcome"})
+
+    def get_default_values(self, values: dict[str, Any]) -> dict[str, Any]:
+        return {"by_member_id": self.actor.member_id, "occurred_at": self.write_time}
+
+
+class RetractableRules(EntryRules[RetractableT]):
+    #: The values that a retraction leaves in the content fields.
+    cleared_values: ClassVar[dict[str, str | None]]
+
+    def get_default_values(self, values: dict[str, Any]) -> dict[str, Any]:
+        return {"by_member_id": self.actor.member_id, "created_at": self.write_time}
+
+    def update_row(self, row_id: UUID, values: dict[str, Any]) -> None:
+        # A retraction is final, so it takes no part in last-writer-wins.
+        current = self.get_writable_row(row_id)
+        if current.retracted_at is not None:
+            self.writer.save_row(current)
+        elif values.get("retracted_at") is not None:
+            self._retract_row(current)
+        else:
+            super().update_row(row_id, values)
+
+    def check_write(
+        self, row: RetractableT, previous: RetractableT | None, changed_fields: set[str]
+    ) -> None:
+        super().check_write(row, previous, changed_fields)
+        if row.retracted_at is not None:
+            raise InvalidInputError("retractedAt must be null in a new row")
+
+    def _retract_row(self, current: RetractableT) -> None:
+        if current.by_member_id != self.actor.member_id:
+            self.actor.require_manager()
+        retraction = {"retracted_at": self.write_time, "retracted_by": self.actor.member_id}
+        row = current.model_copy(update={**retraction, **self.cleared_values})
+        self.apply_effects(row, current)
+        self.writer.save_row(row)
+
+
+class NoteRules(RetractableRules[NoteRow]):
+    row_type = NoteRow
+    cleared_values: ClassVar = {"text": "", "prayer_status": None}
+
+    def check_write(self, row: NoteRow, previous: NoteRow | None, changed_fields: set[str]) -> None:
+        super().check_write(row, previous, changed_fields - {"prayer_status"})
+        if not row.text.strip():
+            raise InvalidInputError("text must not be blank")
+        if row.kind != "prayer" and row.prayer_status is not None:
+            raise InvalidInputError(f"prayerStatus requires kind prayer, received {row.kind}")
+
+    def apply_effects(self, row: NoteRow, previous: NoteRow | None) -> None:
+        super().apply_effects(row, previous)
+        if row.kind == "prayer" and row.prayer_status is None and row.retracted_at is None:
+            row.prayer_status = "open"
+
+
+class VoiceNoteRules(RetractableRules[VoiceNoteRow]):
+    row_type = VoiceNoteRow
+    fillable_fields = frozenset({"media_key"})
+    cleared_values: ClassVar = {"media_key": None, "caption": None}
+
+    def check_write(
+        self, row: VoiceNoteRow, previous: VoiceNoteRow | None, changed_fields: set[str]
+    ) -> None:
+        super().check_write(row, previous, changed_fields)
+        if row.media_key is not None and "media_key" in changed_fields:
+            require_media_file(self.writer.session, row.media_key, row.person_id, "voice")
+
+    def apply_effects(self, row: VoiceNoteRow, previous: VoiceNoteRow | None) -> None:
+        super().apply_effects(row, previous)
+        if previous and previous.media_key and row.media_key is None:
+            discard_media_file(self.writer.session, previous.media_key)

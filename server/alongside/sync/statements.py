@@ -1,0 +1,100 @@
+"""Statements that read or write many rows of a table at once.
+
+Rows travel as one JSON parameter, so the cost per row is spent in PostgreSQL and not in Python.
+"""
+
+from collections.abc import Collection, Iterable
+from functools import cache
+from typing import Any, TypeVar, cast
+from uuid import UUID
+
+from pydantic_core import to_json
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    Executable,
+    Table,
+    TableValuedAlias,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    column,
+    func,
+    insert,
+    select,
+    update,
+)
+from sqlalchemy.orm import Session
+
+from alongside.sync.rows import Row, WritableRow
+
+RowT = TypeVar("RowT", bound=Row)
+
+
+def get_table(row_type: type[Row]) -> Table:
+    return cast(Table, row_type.model.__table__)
+
+
+def load_rows(session: Session, row_type: type[RowT], row_ids: Collection[UUID]) -> list[RowT]:
+    result = session.execute(_build_select(get_table(row_type)), {"row_ids": list(row_ids)})
+    names = list(result.keys())
+    return [row_type.model_validate(dict(zip(names, values, strict=True))) for values in result]
+
+
+def insert_rows(session: Session, row_type: type[Row], rows: Collection[WritableRow]) -> None:
+    if rows:
+        session.execute(_build_insert(get_table(row_type)), _build_parameters(rows))
+
+
+def update_rows(session: Session, row_type: type[Row], rows: Collection[WritableRow]) -> None:
+    if rows:
+        session.execute(_build_update(get_table(row_type)), _build_parameters(rows))
+
+
+def renumber_person_rows(
+    session: Session, row_type: type[Row], person_ids: Collection[UUID], last_version: int
+) -> int:
+    """Give the rows of `person_ids` consecutive versions after `last_version`; return the count."""
+    table = get_table(row_type)
+    numbered = (
+        select(table.c.id, func.row_number().over(order_by=table.c.row_version).label("number"))
+        .where(table.c.person_id.in_(person_ids))
+        .subquery()
+    )
+    statement = (
+        update(table)
+        .where(table.c.id == numbered.c.id)
+        .values(row_version=numbered.c.number + last_version)
+    )
+    return session.connection().execute(statement).rowcount
+
+
+def _build_parameters(rows: Iterable[WritableRow]) -> dict[str, Any]:
+    # `vars` includes the fields that are excluded from the wire format.
+    return {"rows": to_json([vars(row) for row in rows]).decode()}
+
+
+def _build_recordset(table: Table) -> TableValuedAlias:
+    return (
+        func.json_to_recordset(bindparam("rows", type_=Text).cast(JSON))
+        .table_valued(*(column(item.name, item.type) for item in table.columns))
+        .render_derived(with_types=True)
+    )
+
+
+@cache
+def _build_select(table: Table) -> Executable:
+    return select(table).where(table.c.id == any_(bindparam("row_ids", type_=ARRAY(Uuid))))
+
+
+@cache
+def _build_insert(table: Table) -> Executable:
+    return insert(table).from_select(list(table.columns), select(_build_recordset(table)))
+
+
+@cache
+def _build_update(table: Table) -> Executable:
+    records = _build_recordset(table)
+    values = {item.name: records.c[item.name] for item in table.columns if not item.primary_key}
+    return update(table).where(table.c.id == records.c.id).values(values)
