@@ -6,10 +6,12 @@ import typer
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
+from alongside.auth.commands import commands as auth_commands
 from alongside.config import DatabaseSettings
 from alongside.database import open_command_session
 from alongside.errors import ApiError
 from alongside.migrate import apply_migrations
+from alongside.sync.commands import commands as sync_commands
 from alongside.team import churches
 from alongside.team.schemas import ChurchCreate
 
@@ -19,6 +21,8 @@ app = typer.Typer(
     no_args_is_help=True,
     pretty_exceptions_enable=False,
 )
+app.add_typer(auth_commands)
+app.add_typer(sync_commands)
 
 
 @app.command("migrate")

@@ -13,12 +13,15 @@ from alongside.database import Database
 from alongside.error_handlers import UnhandledErrorMiddleware, register_error_handlers
 from alongside.health import router as health_router
 from alongside.mail import Mailer, SmtpMailer
+from alongside.media.router import MAX_UPLOAD_BYTES
+from alongside.media.router import router as media_router
 from alongside.middleware import (
     BodyLimitMiddleware,
     RequireHttpsMiddleware,
     ResponseHeadersMiddleware,
 )
 from alongside.people.router import router as people_router
+from alongside.realtime.router import router as realtime_router
 from alongside.schemas import ErrorBody
 from alongside.sync.router import router as sync_router
 from alongside.sync.schemas import MAX_PUSH_BYTES
@@ -27,12 +30,15 @@ from alongside.team.router import router as team_router
 ROUTERS = [
     auth_router,
     health_router,
+    media_router,
     people_router,
+    realtime_router,
     sync_router,
     team_router,
 ]
 
 MAX_BODY_BYTES_BY_PATH = {
+    "/media": MAX_UPLOAD_BYTES,
     "/sync/push": MAX_PUSH_BYTES,
 }
 
