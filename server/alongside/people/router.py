@@ -2,10 +2,13 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from starlette.concurrency import run_in_threadpool
 
 from alongside.auth.dependencies import CallerDependency
-from alongside.dependencies import SessionDependency
-from alongside.people import service
+from alongside.dependencies import DatabaseDependency, SessionDependency, SettingsDependency
+from alongside.media.dependencies import DetachedCallerDependency
+from alongside.media.storage import delete_discarded_files
+from alongside.people import erasure, service
 from alongside.people.schemas import PeoplePage, PersonDetail
 from alongside.schemas import Text
 
@@ -28,3 +31,16 @@ def list_people(
 @router.get("/{id}")
 def get_person(id: UUID, caller: CallerDependency, session: SessionDependency) -> PersonDetail:
     return service.get_person_detail(session, caller, id)
+
+
+@router.post("/{id}/erase", status_code=204)
+async def erase_person(
+    id: UUID,
+    caller: DetachedCallerDependency,
+    database: DatabaseDependency,
+    settings: SettingsDependency,
+) -> None:
+    """Permanently delete every row and file about a person. Leaders and staff only."""
+    async with database.open_session() as session:
+        await run_in_threadpool(erasure.erase_person, session, caller, id)
+    await delete_discarded_files(database, settings.media_directory)
