@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from alongside.auth.access_tokens import decode_access_token
@@ -22,4 +22,10 @@ def authenticate_request(
     return get_caller(session, decode_access_token(settings, bearer.credentials))
 
 
+async def get_client_address(request: Request) -> str:
+    """Return the peer's address, which Uvicorn takes from a trusted proxy's X-Forwarded-For."""
+    return request.client.host if request.client else ""
+
+
 CallerDependency = Annotated[Caller, Depends(authenticate_request)]
+ClientAddressDependency = Annotated[str, Depends(get_client_address)]

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from alongside.auth import accounts, device_sessions
+from alongside.auth.dependencies import ClientAddressDependency
 from alongside.auth.schemas import AcceptInviteRequest, RefreshTokenRequest, SignInRequest, Tokens
 from alongside.dependencies import SessionDependency, SettingsDependency
 from alongside.team import invites
@@ -10,9 +11,12 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/sign-in")
 def sign_in(
-    body: SignInRequest, session: SessionDependency, settings: SettingsDependency
+    body: SignInRequest,
+    client_address: ClientAddressDependency,
+    session: SessionDependency,
+    settings: SettingsDependency,
 ) -> Tokens:
-    account = accounts.authenticate_account(session, body.email, body.password)
+    account = accounts.authenticate_account(session, body.email, body.password, client_address)
     device_session = device_sessions.start_device_session(session, account.id, body.device_name)
     return device_sessions.issue_tokens(session, settings, device_session)
 
