@@ -82,6 +82,13 @@ def merge_fields(
     return current.model_copy(update={**winning_values, "field_times": field_times})
 
 
+def override_field(row: RowT, name: str, value: object, write_time: datetime) -> RowT:
+    """Return `row` with `name` set to `value`, even if a later write has set it."""
+    field_time_ms = max(convert_to_epoch_ms(write_time), row.field_times.get(name, 0))
+    field_times = row.field_times | {name: field_time_ms}
+    return row.model_copy(update={name: value, "field_times": field_times})
+
+
 def get_creation_time_ms(row: WritableRow) -> int:
     return row.field_times[CREATION_TIME_KEY]
 

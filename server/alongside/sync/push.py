@@ -39,7 +39,7 @@ class ParsedMutation:
 
 @dataclass(slots=True)
 class MalformedMutation:
-    id: str | None
+    item: dict[str, Any]
     error: ApiError
 
 
@@ -55,6 +55,8 @@ def push_mutations(session: Session, caller: Actor, items: Sequence[object]) -> 
 
 
 def _parse_mutation(item: object) -> ParsedMutation | MalformedMutation:
+    if not isinstance(item, dict):
+        return MalformedMutation({}, InvalidInputError("a mutation must be an object"))
     try:
         mutation = Mutation.model_validate(item)
         person_id = mutation.fields.get("personId")
@@ -65,17 +67,9 @@ def _parse_mutation(item: object) -> ParsedMutation | MalformedMutation:
             person_id=None if person_id is None else parse_row_id(person_id, "personId"),
         )
     except ValidationError as error:
-        message = describe_validation_error(error)
-        return MalformedMutation(_find_mutation_id(item), InvalidInputError(message))
+        return MalformedMutation(item, InvalidInputError(describe_validation_error(error)))
     except ApiError as error:
-        return MalformedMutation(_find_mutation_id(item), error)
-
-
-def _find_mutation_id(item: object) -> str | None:
-    if isinstance(item, dict):
-        with suppress(ValidationError):
-            return _MUTATION_ID_ADAPTER.validate_python(item.get("id"))
-    return None
+        return MalformedMutation(item, error)
 
 
 def _reload_actor(writer: ChurchWriter, caller: Actor) -> Actor:
@@ -131,18 +125,26 @@ def _apply_mutation(writer: ChurchWriter, actor: Actor, entry: ParsedMutation) -
 def _build_result(
     writer: ChurchWriter, actor: Actor, entry: ParsedMutation | MalformedMutation
 ) -> MutationResult:
-    mutation_id = entry.mutation.id if isinstance(entry, ParsedMutation) else entry.id
-    if entry.error is None:
-        return MutationResult(id=mutation_id, status_code=200)
+    if isinstance(entry, MalformedMutation):
+        return _build_rejection(writer, actor, entry.item, entry.error)
+    if entry.error:
+        return _build_rejection(writer, actor, vars(entry.mutation), entry.error)
+    return MutationResult(id=entry.mutation.id, status_code=200)
 
+
+def _build_rejection(
+    writer: ChurchWriter, actor: Actor, item: dict[str, Any], error: ApiError
+) -> MutationResult:
+    """Identify as much of `item` as is valid: without `serverRow`, a device deletes its row."""
     result = MutationResult(
-        id=mutation_id,
-        status_code=entry.error.status_code,
-        error_code=entry.error.code,
-        message=entry.error.message,
+        id=None, status_code=error.status_code, error_code=error.code, message=error.message
     )
-    if isinstance(entry, ParsedMutation):
-        row = writer.find_row(entry.rules_type.row_type, entry.row_id)
-        if row and is_row_visible(writer, actor, row):
-            result.server_row = row.model_dump(mode="json")
+    with suppress(ValidationError):
+        result.id = _MUTATION_ID_ADAPTER.validate_python(item.get("id"))
+    match item:
+        case {"table": str(table_name), "fields": {"id": row_id}}:
+            with suppress(ApiError):
+                row = writer.get_row(get_rules_type(table_name).row_type, parse_row_id(row_id))
+                if is_row_visible(writer, actor, row):
+                    result.server_row = row.model_dump(mode="json")
     return result

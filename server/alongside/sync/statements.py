@@ -4,6 +4,7 @@ Rows travel as one JSON parameter, so the cost per row is spent in PostgreSQL an
 """
 
 from collections.abc import Collection, Iterable
+from datetime import datetime
 from functools import cache
 from typing import Any, TypeVar, cast
 from uuid import UUID
@@ -21,12 +22,13 @@ from sqlalchemy import (
     bindparam,
     column,
     func,
-    insert,
     select,
     update,
 )
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from alongside.models import FormerAssignment
 from alongside.sync.rows import Row, WritableRow
 
 RowT = TypeVar("RowT", bound=Row)
@@ -68,6 +70,24 @@ def renumber_person_rows(
         .values(row_version=numbered.c.number + last_version)
     )
     return session.connection().execute(statement).rowcount
+
+
+def upsert_former_assignments(
+    session: Session, person_and_member_ids: Collection[tuple[UUID, UUID]], ended_at: datetime
+) -> None:
+    if not person_and_member_ids:
+        return
+    statement = insert(FormerAssignment)
+    session.execute(
+        statement.on_conflict_do_update(
+            index_elements=["person_id", "member_id"],
+            set_={"ended_at": statement.excluded.ended_at},
+        ),
+        [
+            {"person_id": person_id, "member_id": member_id, "ended_at": ended_at}
+            for person_id, member_id in person_and_member_ids
+        ],
+    )
 
 
 def _build_parameters(rows: Iterable[WritableRow]) -> dict[str, Any]:

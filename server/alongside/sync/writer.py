@@ -69,6 +69,7 @@ class ChurchWriter:
         self._inserts: dict[type[WritableRow], dict[UUID, WritableRow]] = defaultdict(dict)
         self._updates: dict[type[WritableRow], dict[UUID, WritableRow]] = defaultdict(dict)
         self._republished_person_ids: set[UUID] = set()
+        self._former_assignments: set[tuple[UUID, UUID]] = set()
 
     def preload_rows(self, row_type: type[ChurchOwnedRow], row_ids: Iterable[UUID]) -> None:
         """Load `row_ids` with one query, so that later lookups need none."""
@@ -101,7 +102,7 @@ class ChurchWriter:
         return [task for task in tasks if isinstance(task, TaskRow) and task.person_id == person_id]
 
     def save_row(self, row: WritableRow) -> None:
-        """Store `row` without checking any rule; `apply_mutation` is the checked way to write."""
+        """Store `row` without checking any rule; `sync.mutations` is the checked way to write."""
         row_type = type(row)
         is_new = not self.is_id_taken(row_type, row.id) or row.id in self._inserts[row_type]
         row.row_version = self._allocate_version()
@@ -132,6 +133,10 @@ class ChurchWriter:
             )
         )
 
+    def record_former_assignment(self, person_id: UUID, member_id: UUID) -> None:
+        """Record that `member_id` stops being the person's assignee now."""
+        self._former_assignments.add((person_id, member_id))
+
     def republish_person_rows(self, person_id: UUID) -> None:
         """Give the person's rows new versions, so that a member who gains access pulls them."""
         self._republished_person_ids.add(person_id)
@@ -141,11 +146,17 @@ class ChurchWriter:
             statements.insert_rows(self.session, row_type, self._inserts.pop(row_type, {}).values())
             statements.update_rows(self.session, row_type, self._updates.pop(row_type, {}).values())
 
+        # These reference people, which can be among the rows just inserted.
+        statements.upsert_former_assignments(self.session, self._former_assignments, self.now)
+        self._former_assignments.clear()
+
         if self._republished_person_ids:
             for row_type in PERSON_ROW_TYPES:
                 self._last_version += statements.renumber_person_rows(
                     self.session, row_type, self._republished_person_ids, self._last_version
                 )
+                # The loaded rows hold the versions from before the renumbering.
+                self._rows.pop(row_type, None)
             self._republished_person_ids.clear()
 
         if self._last_version > self._stored_version:

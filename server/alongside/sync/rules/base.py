@@ -60,7 +60,7 @@ class TableRules(Generic[RowT]):
             raise ForbiddenError(f"{to_camel(min(names))} cannot be changed", code="not_editable")
         self.check_write(requested, current, requested_fields)
 
-        merged = merge_fields(current, requested, values, self.write_time)
+        merged = self.merge_row(current, requested, set(values))
         winning_fields = requested_fields & list_changed_fields(merged, current)
         if winning_fields != requested_fields:
             # The winning fields must also be valid together with the later values that remain.
@@ -87,6 +87,10 @@ class TableRules(Generic[RowT]):
 
     def check_write(self, row: RowT, previous: RowT | None, changed_fields: set[str]) -> None:
         """Hook: raise an `ApiError` unless the actor may turn `previous` into `row`."""
+
+    def merge_row(self, current: RowT, requested: RowT, names: set[str]) -> RowT:
+        """Hook: return a copy of `current` with those of the fields `names` that win."""
+        return merge_fields(current, requested, names, self.write_time)
 
     def apply_effects(self, row: RowT, previous: RowT | None) -> None:
         """Hook: set the derived fields of `row`, and write what follows from it. Never raises."""

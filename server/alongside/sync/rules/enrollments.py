@@ -18,6 +18,14 @@ class EnrollmentRules(TableRules[EnrollmentRow]):
     immutable_fields = frozenset({"person_id", "pipeline_id"})
 
     def create_row(self, row_id: UUID, values: dict[str, Any]) -> None:
+        # Anyone can derive `row_id`, so these errors must not depend on whether the row exists.
+        person_id = parse_row_id(values.get("person_id"), "personId")
+        pipeline_id = parse_row_id(values.get("pipeline_id"), "pipelineId")
+        self.get_visible_row(PersonRow, person_id)
+        _require_not_archived(self.writer.get_row(PipelineRow, pipeline_id))
+        if row_id != build_enrollment_id(person_id, pipeline_id):
+            raise InvalidInputError("id must be UUIDv5(namespace personId, name pipelineId)")
+
         if self.writer.is_id_taken(EnrollmentRow, row_id):
             self.update_row(row_id, self.get_default_values(values) | values)
         else:
@@ -29,16 +37,12 @@ class EnrollmentRules(TableRules[EnrollmentRow]):
     def check_write(
         self, row: EnrollmentRow, previous: EnrollmentRow | None, changed_fields: set[str]
     ) -> None:
-        self.get_visible_row(PersonRow, row.person_id)
         pipeline = self.writer.get_row(PipelineRow, row.pipeline_id)
         step = _get_pipeline_step(self.writer, pipeline, row.step_id)
-        if row.id != build_enrollment_id(row.person_id, row.pipeline_id):
-            raise InvalidInputError("id must be UUIDv5(namespace personId, name pipelineId)")
-
         is_enrolling = row.status == "active" and "status" in changed_fields
         if is_enrolling:
             _require_not_archived(pipeline)
-        if is_enrolling or "step_id" in changed_fields:
+        if is_enrolling or changed_fields & {"step_id", "entered_step_at"}:
             _require_not_archived(step)
 
 

@@ -4,12 +4,14 @@ from uuid import UUID
 from alongside.audit.service import record_audit_event
 from alongside.errors import InvalidInputError
 from alongside.media.references import discard_media_file, require_media_file
-from alongside.models import FormerAssignment
 from alongside.people.phone_numbers import is_possible_phone_number
 from alongside.people.search_text import normalize_search_text
-from alongside.sync.fields import merge_fields
+from alongside.sync.fields import override_field
 from alongside.sync.rows import CategoryRow, DepartmentRow, HomeGroupRow, PersonRow
 from alongside.sync.rules.base import TableRules
+
+# Normalization can expand one character to 18, and an index entry is limited to 2,704 bytes.
+MAX_SEARCH_NAME_LENGTH = 600
 
 
 class PersonRules(TableRules[PersonRow]):
@@ -48,8 +50,15 @@ class PersonRules(TableRules[PersonRow]):
         for category_id in row.category_ids:
             self.writer.get_row(CategoryRow, category_id)
 
+    def merge_row(self, current: PersonRow, requested: PersonRow, names: set[str]) -> PersonRow:
+        if not self.actor.is_manager:
+            # Repeating the current values must not defeat a manager's earlier offline write.
+            names = names - {"assignee_id", "deleted"}
+        return super().merge_row(current, requested, names)
+
     def apply_effects(self, row: PersonRow, previous: PersonRow | None) -> None:
-        row.search_name = normalize_search_text(f"{row.first_name} {row.last_name or ''}")
+        search_name = normalize_search_text(f"{row.first_name} {row.last_name or ''}")
+        row.search_name = search_name[:MAX_SEARCH_NAME_LENGTH]
         if previous is None:
             return
         row.updated_at = max(row.updated_at, self.write_time)
@@ -77,13 +86,9 @@ class PersonRules(TableRules[PersonRow]):
             return
 
         writer.record_removal(PersonRow, person.id, member_id=former_assignee_id)
-        writer.session.merge(
-            FormerAssignment(person_id=person.id, member_id=former_assignee_id, ended_at=writer.now)
-        )
+        writer.record_former_assignment(person.id, former_assignee_id)
         # A task always has an assignee, so an unassigned person's tasks go to the actor.
-        values = {"assignee_id": person.assignee_id or self.actor.member_id}
+        assignee_id = person.assignee_id or self.actor.member_id
         for task in writer.list_person_tasks(person.id):
             if task.assignee_id == former_assignee_id and not task.done:
-                writer.save_row(
-                    merge_fields(task, task.model_copy(update=values), values, writer.now)
-                )
+                writer.save_row(override_field(task, "assignee_id", assignee_id, self.write_time))

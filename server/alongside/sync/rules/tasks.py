@@ -27,8 +27,9 @@ class TaskRules(TableRules[TaskRow]):
             except ConflictError:
                 row.assignee_id = self.actor.member_id
 
+        # A task has the scope of its person or, without one, of its assignee.
         has_new_scope = previous is not None and (
-            row.person_id != previous.person_id or row.assignee_id != previous.assignee_id
+            (row.person_id or row.assignee_id) != (previous.person_id or previous.assignee_id)
         )
         if has_new_scope or not is_row_visible(self.writer, self.actor, row):
             self.writer.record_removal(TaskRow, row.id)

@@ -8,8 +8,8 @@ from pydantic.alias_generators import to_camel
 from alongside.clock import convert_to_epoch_ms
 from alongside.errors import ForbiddenError, InvalidInputError
 from alongside.media.references import discard_media_file, require_media_file
-from alongside.models import FormerAssignment
-from alongside.sync.fields import get_creation_time_ms
+from alongside.models import FormerAssignment, MediaFile
+from alongside.sync.fields import get_creation_time_ms, validate_row
 from alongside.sync.rows import (
     InteractionRow,
     NoteRow,
@@ -35,8 +35,7 @@ class EntryRules(TableRules[EntryT]):
 
     def check_write(self, row: EntryT, previous: EntryT | None, changed_fields: set[str]) -> None:
         if previous is None:
-            if not self._is_late_entry(row):
-                self.get_visible_row(PersonRow, row.person_id)
+            self.require_access_at_write_time(row.person_id)
             return
 
         is_author = previous.by_member_id == self.actor.member_id
@@ -50,17 +49,21 @@ class EntryRules(TableRules[EntryT]):
             # The author's device holds this late entry even if it has pulled the first removal.
             self.writer.record_removal(PersonRow, row.person_id, member_id=self.actor.member_id)
 
+    def require_access_at_write_time(self, person_id: UUID) -> None:
+        if not self._has_lost_access_since(person_id, convert_to_epoch_ms(self.write_time)):
+            self.get_visible_row(PersonRow, person_id)
+
     def _is_late_entry(self, row: EntryT) -> bool:
         """Return whether the actor wrote `row` before a reassignment ended their access."""
-        person = self.writer.find_row(PersonRow, row.person_id)
+        is_author = row.by_member_id == self.actor.member_id
+        return is_author and self._has_lost_access_since(row.person_id, get_creation_time_ms(row))
+
+    def _has_lost_access_since(self, person_id: UUID, time_ms: int) -> bool:
+        person = self.writer.find_row(PersonRow, person_id)
         if person is None or person.deleted or is_row_visible(self.writer, self.actor, person):
             return False
         assignment = self.writer.session.get(FormerAssignment, (person.id, self.actor.member_id))
-        return (
-            assignment is not None
-            and row.by_member_id == self.actor.member_id
-            and get_creation_time_ms(row) < convert_to_epoch_ms(assignment.ended_at)
-        )
+        return assignment is not None and time_ms < convert_to_epoch_ms(assignment.ended_at)
 
 
 class InteractionRules(EntryRules[InteractionRow]):
@@ -96,6 +99,7 @@ class RetractableRules(EntryRules[RetractableT]):
             raise InvalidInputError("retractedAt must be null in a new row")
 
     def _retract_row(self, current: RetractableT) -> None:
+        self.require_access_at_write_time(current.person_id)
         if current.by_member_id != self.actor.member_id:
             self.actor.require_manager()
         retraction = {"retracted_at": self.write_time, "retracted_by": self.actor.member_id}
@@ -107,6 +111,12 @@ class RetractableRules(EntryRules[RetractableT]):
 class NoteRules(RetractableRules[NoteRow]):
     row_type = NoteRow
     cleared_values: ClassVar = {"text": "", "prayer_status": None}
+
+    def get_writable_row(self, row_id: UUID) -> NoteRow:
+        # A note has no field to fill, which is all that a former assignee may still do.
+        note = super().get_writable_row(row_id)
+        self.require_access_at_write_time(note.person_id)
+        return note
 
     def check_write(self, row: NoteRow, previous: NoteRow | None, changed_fields: set[str]) -> None:
         super().check_write(row, previous, changed_fields - {"prayer_status"})
@@ -126,14 +136,30 @@ class VoiceNoteRules(RetractableRules[VoiceNoteRow]):
     fillable_fields = frozenset({"media_key"})
     cleared_values: ClassVar = {"media_key": None, "caption": None}
 
+    def update_row(self, row_id: UUID, values: dict[str, Any]) -> None:
+        current = self.get_writable_row(row_id)
+        if current.retracted_at is not None:
+            # The upload of a retracted voice note can finish after the retraction.
+            requested = validate_row(VoiceNoteRow, vars(current) | values, self.writer.now)
+            if requested.media_key is not None:
+                self._require_own_recording(requested.media_key, current.person_id)
+                discard_media_file(self.writer.session, requested.media_key)
+        super().update_row(row_id, values)
+
     def check_write(
         self, row: VoiceNoteRow, previous: VoiceNoteRow | None, changed_fields: set[str]
     ) -> None:
         super().check_write(row, previous, changed_fields)
         if row.media_key is not None and "media_key" in changed_fields:
-            require_media_file(self.writer.session, row.media_key, row.person_id, "voice")
+            self._require_own_recording(row.media_key, row.person_id)
 
     def apply_effects(self, row: VoiceNoteRow, previous: VoiceNoteRow | None) -> None:
         super().apply_effects(row, previous)
         if previous and previous.media_key and row.media_key is None:
             discard_media_file(self.writer.session, previous.media_key)
+
+    def _require_own_recording(self, media_key: str, person_id: UUID) -> None:
+        """Refuse another member's file, which a retraction of this row would discard."""
+        require_media_file(self.writer.session, media_key, person_id, "voice")
+        if self.writer.session.get_one(MediaFile, media_key).uploaded_by != self.actor.member_id:
+            raise ForbiddenError("mediaKey must name a file that the author uploaded")
