@@ -1,15 +1,20 @@
 """Outgoing e-mail."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
+from pathlib import Path
 from typing import Protocol
 
 import aiosmtplib
+from babel.dates import format_timedelta
 
 from alongside.config import Settings
 from alongside.errors import UnavailableError
+from alongside.i18n import Language, load_catalog
 
+CATALOG_DIRECTORY = Path(__file__).parent / "mail_catalogs"
 SMTP_TIMEOUT_SECONDS = 10
 
 
@@ -22,6 +27,29 @@ class Mail:
     recipient: str
     subject: str
     body: str
+
+
+def build_code_mail(
+    template_name: str,
+    language: Language,
+    recipient: str,
+    code: str,
+    lifetime: timedelta,
+    **names: str,
+) -> Mail:
+    """Return the e-mail that delivers `code`. `names` fill the template's other placeholders."""
+    catalog = load_catalog(CATALOG_DIRECTORY, language)
+    values = {
+        "code": code,
+        "lifetime": format_timedelta(lifetime, locale=language),
+        # A line break in a name is invalid in the subject, and could forge a line of the body.
+        **{placeholder: " ".join(name.split()) for placeholder, name in names.items()},
+    }
+    return Mail(
+        recipient=recipient,
+        subject=catalog[f"{template_name}.subject"].format_map(values),
+        body=catalog[f"{template_name}.body"].format_map(values),
+    )
 
 
 class Mailer(Protocol):
@@ -41,8 +69,7 @@ class SmtpMailer:
         message = EmailMessage()
         message["From"] = settings.mail_from
         message["To"] = mail.recipient
-        # A subject can contain a church's name, and a header cannot contain a line break.
-        message["Subject"] = " ".join(mail.subject.split())
+        message["Subject"] = mail.subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=settings.smtp_host)
         message.set_content(mail.body)

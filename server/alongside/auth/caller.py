@@ -22,6 +22,10 @@ class Actor:
         if not self.is_manager:
             raise ForbiddenError("role must be leader or staff, received volunteer")
 
+    def require_leader(self) -> None:
+        if self.role != "leader":
+            raise ForbiddenError(f"role must be leader, received {self.role}")
+
 
 @dataclass(frozen=True)
 class Caller(Actor):

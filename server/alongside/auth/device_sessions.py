@@ -49,7 +49,7 @@ def get_caller(session: Session, device_session_id: UUID) -> Caller:
         raise UnauthorizedError("the device session was revoked", code="device_revoked")
     if not row.active:
         raise NoMembershipError
-    if row.status == "ended":
+    if row.status != "active":
         raise UnauthorizedError("the device session has ended")
     return Caller(
         member_id=row.id,
@@ -100,34 +100,52 @@ def rotate_tokens(session: Session, settings: Settings, refresh_token: str) -> T
     device_session = session.get_one(DeviceSession, token.device_session_id, with_for_update=True)
     get_caller(session, device_session.id)
 
-    now = get_current_time()
-    if now - device_session.refreshed_at > SESSION_IDLE_TIMEOUT:
+    if is_session_expired(device_session):
         raise UnauthorizedError("refreshToken has expired")
     if device_session.last_used_token_hash not in (token.token_hash, token.predecessor_hash):
         device_session.status = "ended"
         raise TokenReuseError("refreshToken was used after its successor")
 
     device_session.last_used_token_hash = token.token_hash
-    device_session.refreshed_at = now
+    device_session.refreshed_at = get_current_time()
     return issue_tokens(session, settings, device_session)
 
 
+def is_session_expired(device_session: DeviceSession) -> bool:
+    return get_current_time() - device_session.refreshed_at > SESSION_IDLE_TIMEOUT
+
+
 def end_device_session(session: Session, refresh_token: str) -> None:
-    """End the session of `refresh_token`. An unknown token is not an error."""
+    """Record that the device of `refresh_token` signed out. An unknown token is not an error."""
+    session.execute(
+        update(DeviceSession)
+        .where(
+            DeviceSession.status != "revoked",
+            DeviceSession.id == RefreshToken.device_session_id,
+            RefreshToken.token_hash == hash_token(refresh_token),
+        )
+        .values(status="signed_out")
+    )
+
+
+def end_account_sessions(
+    session: Session, account_id: UUID, kept_session_id: UUID | None = None
+) -> None:
     session.execute(
         update(DeviceSession)
         .where(
             DeviceSession.status == "active",
-            DeviceSession.id == RefreshToken.device_session_id,
-            RefreshToken.token_hash == hash_token(refresh_token),
+            DeviceSession.account_id == account_id,
+            DeviceSession.id.is_distinct_from(kept_session_id),
         )
         .values(status="ended")
     )
 
 
-def end_account_sessions(session: Session, account_id: UUID) -> None:
+def bind_account_sessions(session: Session, member: Member) -> None:
+    """Bind to `member` the sessions that their account started while it had no membership."""
     session.execute(
         update(DeviceSession)
-        .where(DeviceSession.status == "active", DeviceSession.account_id == account_id)
-        .values(status="ended")
+        .where(DeviceSession.account_id == member.auth_uid, DeviceSession.member_id.is_(None))
+        .values(member_id=member.id)
     )

@@ -29,6 +29,11 @@ class RateLimit:
 
 
 SIGN_IN_LIMIT = RateLimit("failed sign-ins", 10, timedelta(minutes=15))
+PASSWORD_CONFIRMATION_LIMIT = RateLimit("incorrect passwords", 10, timedelta(minutes=15))
+INVITE_CODE_LIMIT = RateLimit("invalid invite codes", 20, timedelta(minutes=15))
+RESET_CODE_LIMIT = RateLimit("invalid reset codes", 20, timedelta(minutes=15))
+RESET_CLIENT_LIMIT = RateLimit("reset requests per client address", 30, timedelta(hours=1))
+RESET_RECIPIENT_LIMIT = RateLimit("reset requests per email", 5, timedelta(hours=1))
 
 
 class RateLimitedError(ApiError):

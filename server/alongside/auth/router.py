@@ -1,9 +1,23 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
-from alongside.auth import accounts, device_sessions
-from alongside.auth.dependencies import ClientAddressDependency
-from alongside.auth.schemas import AcceptInviteRequest, RefreshTokenRequest, SignInRequest, Tokens
-from alongside.dependencies import SessionDependency, SettingsDependency
+from alongside.auth import accounts, device_sessions, password_resets
+from alongside.auth.dependencies import CallerDependency, ClientAddressDependency
+from alongside.auth.schemas import (
+    AcceptInviteRequest,
+    ChangePasswordRequest,
+    RefreshTokenRequest,
+    ResetCodeRequest,
+    ResetPasswordRequest,
+    SignInRequest,
+    Tokens,
+)
+from alongside.dependencies import (
+    DatabaseDependency,
+    MailerDependency,
+    SessionDependency,
+    SettingsDependency,
+)
+from alongside.i18n import LanguageDependency
 from alongside.team import invites
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -35,8 +49,49 @@ def sign_out(body: RefreshTokenRequest, session: SessionDependency) -> None:
 
 @router.post("/accept-invite")
 def accept_invite(
-    body: AcceptInviteRequest, session: SessionDependency, settings: SettingsDependency
+    body: AcceptInviteRequest,
+    client_address: ClientAddressDependency,
+    session: SessionDependency,
+    settings: SettingsDependency,
 ) -> Tokens:
-    account = invites.accept_invite(session, body)
+    account = invites.accept_invite(session, body, client_address)
     device_session = device_sessions.start_device_session(session, account.id, body.device_name)
     return device_sessions.issue_tokens(session, settings, device_session)
+
+
+@router.post("/request-password-reset", status_code=204)
+def request_password_reset(
+    body: ResetCodeRequest,
+    client_address: ClientAddressDependency,
+    language: LanguageDependency,
+    session: SessionDependency,
+    database: DatabaseDependency,
+    mailer: MailerDependency,
+    background_tasks: BackgroundTasks,
+) -> None:
+    """E-mail a reset code. The answer is the same for an address that has no account."""
+    password_resets.count_reset_request(session, body.email, client_address)
+    # The account is looked up after the response, whose timing therefore reveals nothing.
+    background_tasks.add_task(
+        password_resets.send_reset_code, database, mailer, body.email, language
+    )
+
+
+@router.post("/reset-password")
+def reset_password(
+    body: ResetPasswordRequest,
+    client_address: ClientAddressDependency,
+    session: SessionDependency,
+    settings: SettingsDependency,
+) -> Tokens:
+    account = password_resets.reset_password(session, body, client_address)
+    device_session = device_sessions.start_device_session(session, account.id, body.device_name)
+    return device_sessions.issue_tokens(session, settings, device_session)
+
+
+@router.post("/change-password", status_code=204)
+def change_password(
+    body: ChangePasswordRequest, caller: CallerDependency, session: SessionDependency
+) -> None:
+    """Set a new password, and end the account's other sessions."""
+    accounts.change_password(session, caller, body)

@@ -28,3 +28,18 @@ class AcceptInviteRequest(ApiModel):
     display_name: Name
     password: NewPassword
     device_name: Name | None = None
+
+
+class ResetCodeRequest(ApiModel):
+    email: AccountEmail
+
+
+class ResetPasswordRequest(ApiModel):
+    reset_code: Secret
+    password: NewPassword
+    device_name: Name | None = None
+
+
+class ChangePasswordRequest(ApiModel):
+    current_password: Secret
+    new_password: NewPassword

@@ -8,6 +8,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 from alongside.clock import get_current_time
 from alongside.models.base import Base, Entity
 
+#: A device keeps the church's data when its session has "ended", for example by a password reset.
+#: It has cleared the data when "signed_out", and clears it on learning that it is "revoked".
+DeviceSessionStatus = Literal["active", "ended", "signed_out", "revoked"]
+
 
 class Account(Entity):
     __tablename__ = "accounts"
@@ -26,8 +30,7 @@ class DeviceSession(Entity):
     )
     member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), index=True)
     device_name: Mapped[str | None]
-    #: A device clears the church's data when its session is revoked, and keeps it when it ends.
-    status: Mapped[Literal["active", "ended", "revoked"]] = mapped_column(default="active")
+    status: Mapped[DeviceSessionStatus] = mapped_column(default="active")
     last_used_token_hash: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     refreshed_at: Mapped[datetime] = mapped_column(default=get_current_time)

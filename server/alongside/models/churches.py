@@ -47,3 +47,10 @@ class Invite(ChurchEntity):
     code_hash: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     expires_at: Mapped[datetime]
+    #: The member who issued the current code, or None for the command line.
+    invited_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    #: When the SMTP server accepted the e-mail with the current code; None if it has not.
+    sent_at: Mapped[datetime | None]
+
+
+Index("uq_invites_church_id_email", Invite.church_id, Invite.email, unique=True)

@@ -1,9 +1,10 @@
 from sqlalchemy.orm import Session
 
 from alongside.auth.caller import Actor
-from alongside.models import Church, Member
+from alongside.models import Church, Invite, Member
 from alongside.sync.rows import ChurchRow, MemberRow
-from alongside.team.invites import create_invite
+from alongside.team.invites import issue_invite_code
+from alongside.team.locking import open_team_writer
 from alongside.team.schemas import ChurchCreate, Membership
 
 
@@ -12,8 +13,17 @@ def create_church(session: Session, request: ChurchCreate) -> tuple[Church, str]
     church = Church(name=request.name)
     session.add(church)
     session.flush()
-    _, invite_code = create_invite(session, church.id, request.leader_email, "leader")
-    return church, invite_code
+    invite = Invite(church_id=church.id, email=request.leader_email, role="leader")
+    return church, issue_invite_code(session, invite, invited_by=None)
+
+
+def rename_church(session: Session, caller: Actor, name: str) -> ChurchRow:
+    with open_team_writer(session, caller) as (writer, actor):
+        actor.require_manager()
+        church = session.get_one(Church, actor.church_id)
+        church.name = name
+        writer.save_model(church)
+    return ChurchRow.from_model(church)
 
 
 def get_membership(session: Session, actor: Actor) -> Membership:

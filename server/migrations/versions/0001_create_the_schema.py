@@ -104,19 +104,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "invites",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("church_id", sa.Uuid(), nullable=False),
-        sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("role", sa.Text(), nullable=False),
-        sa.Column("code_hash", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["church_id"], ["churches.id"], name=op.f("fk_invites_church_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
-        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
-    )
-    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("church_id", sa.Uuid(), nullable=False),
@@ -207,6 +194,23 @@ def upgrade() -> None:
         ["church_id", "created_at"],
         unique=False,
     )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("church_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invited_by", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["church_id"], ["churches.id"], name=op.f("fk_invites_church_id")),
+        sa.ForeignKeyConstraint(["invited_by"], ["members.id"], name=op.f("fk_invites_invited_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+    )
+    op.create_index("uq_invites_church_id_email", "invites", ["church_id", "email"], unique=True)
     op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,25 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from alongside.auth.caller import Actor
+from alongside.errors import NoMembershipError
+from alongside.models import Member
+from alongside.sync.writer import ChurchWriter, open_church_writer
+
+
+@contextmanager
+def open_team_writer(session: Session, caller: Actor) -> Iterator[tuple[ChurchWriter, Actor]]:
+    """Lock the church, and yield its writer and `caller` with the role read under the lock.
+
+    The previous holder of the lock can have demoted or deactivated `caller`.
+    """
+    with open_church_writer(session, caller.church_id) as writer:
+        role = session.scalar(
+            select(Member.role).where(Member.id == caller.member_id, Member.active)
+        )
+        if role is None:
+            raise NoMembershipError
+        yield writer, Actor(caller.member_id, caller.church_id, role)

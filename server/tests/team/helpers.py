@@ -1,0 +1,51 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
+
+from sqlalchemy import select, text
+
+from alongside.models import AuditEvent
+from alongside.sync.writer import open_church_writer
+
+LOCK_WAIT_TIMEOUT_SECONDS = 30
+
+
+def send_invite(inviter, email, role="volunteer", **options):
+    return inviter.request("POST", "/invites", json={"email": email, "role": role}, **options)
+
+
+def list_invites(member):
+    return member.request("GET", "/invites").json()["invites"]
+
+
+def update_member(actor, member, **fields):
+    return actor.request("PATCH", f"/members/{member.id}", json=fields)
+
+
+def list_audit_events(session, member):
+    """Return the action and the actor's id of each audit event about `member`."""
+    events = session.scalars(select(AuditEvent).where(AuditEvent.member_id == UUID(member.id)))
+    return sorted((event.action, str(event.actor_id)) for event in events)
+
+
+def race_requests(session, church_id, *requests):
+    """Start each request in turn until it waits for the church lock, then release the lock."""
+    with ThreadPoolExecutor(len(requests)) as executor:
+        futures = []
+        with session.begin(), open_church_writer(session, UUID(church_id)):
+            for request in requests:
+                futures.append(executor.submit(request))
+                _wait_for_blocked_connections(session, len(futures))
+        return [future.result() for future in futures]
+
+
+def _wait_for_blocked_connections(session, expected_count):
+    statement = text(
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    deadline = time.monotonic() + LOCK_WAIT_TIMEOUT_SECONDS
+    while session.scalar(statement) < expected_count:
+        assert time.monotonic() < deadline, "the request did not wait for a lock"
+        session.execute(text("SELECT pg_stat_clear_snapshot()"))
+        time.sleep(0.01)
