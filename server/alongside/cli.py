@@ -10,6 +10,7 @@ from alongside.auth.commands import commands as auth_commands
 from alongside.config import DatabaseSettings
 from alongside.database import open_command_session
 from alongside.errors import ApiError
+from alongside.importing.commands import commands as importing_commands
 from alongside.migrate import apply_migrations
 from alongside.sync.commands import commands as sync_commands
 from alongside.team import churches
@@ -22,6 +23,7 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.add_typer(auth_commands)
+app.add_typer(importing_commands)
 app.add_typer(sync_commands)
 
 
