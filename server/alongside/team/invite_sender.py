@@ -7,10 +7,10 @@ from sqlalchemy.orm import Session
 from starlette.concurrency import run_in_threadpool
 
 from alongside.auth.caller import Actor
-from alongside.auth.dependencies import BearerCredentials, authenticate_request
-from alongside.dependencies import DatabaseDependency, MailerDependency, SettingsDependency
+from alongside.dependencies import DatabaseDependency, MailerDependency
 from alongside.i18n import LanguageDependency
 from alongside.mail import build_code_mail
+from alongside.media.dependencies import DetachedCallerDependency
 from alongside.team.invites import INVITE_LIFETIME, IssuedInvite, mark_invite_sent
 from alongside.team.schemas import OpenInvite
 
@@ -19,8 +19,7 @@ from alongside.team.schemas import OpenInvite
 class InviteSender:
     """E-mails an invite between two transactions, so that SMTP holds no lock or connection."""
 
-    bearer: BearerCredentials
-    settings: SettingsDependency
+    caller: DetachedCallerDependency
     database: DatabaseDependency
     mailer: MailerDependency
     language: LanguageDependency
@@ -30,10 +29,7 @@ class InviteSender:
     ) -> OpenInvite:
         """Commit `issue_invite`, then send its code. If sending fails, the invite remains."""
         async with self.database.open_session() as session:
-            caller = await run_in_threadpool(
-                authenticate_request, session, self.settings, self.bearer
-            )
-            issued = await run_in_threadpool(issue_invite, session, caller)
+            issued = await run_in_threadpool(issue_invite, session, self.caller)
 
         mail = build_code_mail(
             "invite",

@@ -1,4 +1,3 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
@@ -6,8 +5,7 @@ from sqlalchemy import select, text
 
 from alongside.models import AuditEvent
 from alongside.sync.writer import open_church_writer
-
-LOCK_WAIT_TIMEOUT_SECONDS = 30
+from tests.live_server import wait_until
 
 
 def send_invite(inviter, email, role="volunteer", **options):
@@ -35,17 +33,15 @@ def race_requests(session, church_id, *requests):
         with session.begin(), open_church_writer(session, UUID(church_id)):
             for request in requests:
                 futures.append(executor.submit(request))
-                _wait_for_blocked_connections(session, len(futures))
+                wait_until(lambda: _count_blocked_connections(session) >= len(futures))
         return [future.result() for future in futures]
 
 
-def _wait_for_blocked_connections(session, expected_count):
-    statement = text(
-        "SELECT count(*) FROM pg_stat_activity"
-        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+def _count_blocked_connections(session):
+    session.execute(text("SELECT pg_stat_clear_snapshot()"))
+    return session.scalar(
+        text(
+            "SELECT count(*) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        )
     )
-    deadline = time.monotonic() + LOCK_WAIT_TIMEOUT_SECONDS
-    while session.scalar(statement) < expected_count:
-        assert time.monotonic() < deadline, "the request did not wait for a lock"
-        session.execute(text("SELECT pg_stat_clear_snapshot()"))
-        time.sleep(0.01)
