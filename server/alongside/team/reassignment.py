@@ -22,8 +22,10 @@ def reassign_people(
         )
     ).all()
     writer.preload_rows(PersonRow, person_ids)
-    for person_id in person_ids:
-        update_row(writer, actor, PersonRow, person_id, {"assignee_id": replacement_id})
+    # Autoflush would insert the audit events and the removals one person at a time.
+    with writer.session.no_autoflush:
+        for person_id in person_ids:
+            update_row(writer, actor, PersonRow, person_id, {"assignee_id": replacement_id})
     writer.flush()
 
 
