@@ -88,6 +88,12 @@ def issue_tokens(session: Session, settings: Settings, device_session: DeviceSes
     return Tokens(access_token=access_token, refresh_token=refresh_token)
 
 
+def sign_in_device(
+    session: Session, settings: Settings, account_id: UUID, device_name: str | None
+) -> Tokens:
+    return issue_tokens(session, settings, start_device_session(session, account_id, device_name))
+
+
 def rotate_tokens(session: Session, settings: Settings, refresh_token: str) -> Tokens:
     """Exchange `refresh_token` for new tokens.
 

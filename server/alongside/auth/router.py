@@ -31,8 +31,7 @@ def sign_in(
     settings: SettingsDependency,
 ) -> Tokens:
     account = accounts.authenticate_account(session, body.email, body.password, client_address)
-    device_session = device_sessions.start_device_session(session, account.id, body.device_name)
-    return device_sessions.issue_tokens(session, settings, device_session)
+    return device_sessions.sign_in_device(session, settings, account.id, body.device_name)
 
 
 @router.post("/refresh")
@@ -55,8 +54,7 @@ def accept_invite(
     settings: SettingsDependency,
 ) -> Tokens:
     account = invites.accept_invite(session, body, client_address)
-    device_session = device_sessions.start_device_session(session, account.id, body.device_name)
-    return device_sessions.issue_tokens(session, settings, device_session)
+    return device_sessions.sign_in_device(session, settings, account.id, body.device_name)
 
 
 @router.post("/request-password-reset", status_code=204)
@@ -85,8 +83,7 @@ def reset_password(
     settings: SettingsDependency,
 ) -> Tokens:
     account = password_resets.reset_password(session, body, client_address)
-    device_session = device_sessions.start_device_session(session, account.id, body.device_name)
-    return device_sessions.issue_tokens(session, settings, device_session)
+    return device_sessions.sign_in_device(session, settings, account.id, body.device_name)
 
 
 @router.post("/change-password", status_code=204)
