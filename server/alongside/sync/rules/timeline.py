@@ -44,6 +44,11 @@ class EntryRules(TableRules[EntryT]):
             if not (name in self.fillable_fields and is_author and is_empty):
                 raise ForbiddenError(f"{to_camel(name)} cannot be changed", code="not_editable")
 
+    def merge_row(self, current: EntryT, requested: EntryT, names: set[str]) -> EntryT:
+        # A field is filled once, so that write has no competitor and its time is irrelevant.
+        filled_values = {name: getattr(requested, name) for name in self.fillable_fields}
+        return super().merge_row(current, requested, names).model_copy(update=filled_values)
+
     def apply_effects(self, row: EntryT, previous: EntryT | None) -> None:
         if not is_row_visible(self.writer, self.actor, row):
             # The author's device holds this late entry even if it has pulled the first removal.
