@@ -1,6 +1,6 @@
 """Times are UTC with millisecond precision, which is the precision of the app's clock."""
 
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 
 def get_current_time() -> datetime:
@@ -8,7 +8,9 @@ def get_current_time() -> datetime:
 
 
 def normalize_time(value: datetime) -> datetime:
-    return value.astimezone(UTC).replace(microsecond=value.microsecond // 1000 * 1000)
+    if excess_microseconds := value.microsecond % 1000:
+        value -= timedelta(microseconds=excess_microseconds)
+    return value.astimezone(UTC)
 
 
 def format_time(value: datetime) -> str:

@@ -95,8 +95,10 @@ def get_creation_time_ms(row: WritableRow) -> int:
 
 def list_changed_fields(row: RowT, previous: RowT | None) -> set[str]:
     """Return the fields that differ from `previous`, or all the non-null fields of a new row."""
-    previous_values = vars(previous) if previous else {}
-    return {name for name, value in vars(row).items() if value != previous_values.get(name)}
+    if previous is None:
+        return {name for name, value in vars(row).items() if value is not None}
+    previous_items = vars(previous).items()
+    return {name for name, value in vars(row).items() if (name, value) not in previous_items}
 
 
 @cache

@@ -93,20 +93,20 @@ def _preload_rows(writer: ChurchWriter, entries: list[ParsedMutation]) -> None:
 def _apply_mutations(writer: ChurchWriter, actor: Actor, entries: list[ParsedMutation]) -> None:
     """Apply each entry that is not a replay, and set `error` on those that are rejected."""
     session = writer.session
-    replayed_ids = push_history.find_applied_ids(session, actor, [e.mutation.id for e in entries])
+    mutation_ids = [entry.mutation.id for entry in entries]
+    unapplied_ids = push_history.claim_mutation_ids(session, actor, mutation_ids)
     erased_ids = push_history.list_erased_ids(session, actor.church_id)
-    accepted_ids: set[str] = set()
     for entry in entries:
-        if entry.mutation.id in replayed_ids or entry.mutation.id in accepted_ids:
+        if entry.mutation.id not in unapplied_ids:
             continue
         try:
             if entry.row_id in erased_ids or entry.person_id in erased_ids:
                 raise ErasedError("the person was erased")
             _apply_mutation(writer, actor, entry)
-            accepted_ids.add(entry.mutation.id)
+            unapplied_ids.remove(entry.mutation.id)
         except ApiError as error:
             entry.error = error
-    push_history.record_applied_ids(session, actor, accepted_ids)
+    push_history.release_mutation_ids(session, actor, unapplied_ids)
 
 
 def _apply_mutation(writer: ChurchWriter, actor: Actor, entry: ParsedMutation) -> None:

@@ -3,33 +3,43 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, func, insert, select
+from sqlalchemy import Uuid, bindparam, delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from alongside.auth.caller import Actor
 from alongside.models import AppliedMutation, Removal
+from alongside.sync.statements import build_array_elements, encode_json
 
-_MEMBER_ID = bindparam("author_id", type_=Uuid)
-_MUTATION_IDS = bindparam("mutation_ids", type_=ARRAY(Text))
+_AUTHOR_ID = bindparam("author_id", type_=Uuid)
 
-_SELECT_APPLIED = select(AppliedMutation.mutation_id).where(
-    AppliedMutation.member_id == _MEMBER_ID, AppliedMutation.mutation_id == any_(_MUTATION_IDS)
+# ON CONFLICT always probes the whole key. A SELECT can be planned to scan all of a member's ids.
+_CLAIM_STATEMENT = (
+    insert(AppliedMutation)
+    .from_select(["member_id", "mutation_id"], select(_AUTHOR_ID, build_array_elements("ids")))
+    .on_conflict_do_nothing()
+    .returning(AppliedMutation.mutation_id)
 )
-_INSERT_APPLIED = insert(AppliedMutation).from_select(
-    ["member_id", "mutation_id"], select(_MEMBER_ID, func.unnest(_MUTATION_IDS))
+_RELEASE_STATEMENT = delete(AppliedMutation).where(
+    AppliedMutation.member_id == _AUTHOR_ID, AppliedMutation.mutation_id == bindparam("id")
+)
+_ERASED_STATEMENT = select(Removal.row_id).where(
+    Removal.church_id == bindparam("church_id"), Removal.erased
 )
 
 
-def find_applied_ids(session: Session, actor: Actor, mutation_ids: Collection[str]) -> set[str]:
-    parameters = {"author_id": actor.member_id, "mutation_ids": list(mutation_ids)}
-    return set(session.scalars(_SELECT_APPLIED, parameters))
+def claim_mutation_ids(session: Session, actor: Actor, mutation_ids: Collection[str]) -> set[str]:
+    """Record `mutation_ids` as applied, and return those that were not recorded before."""
+    parameters = {"author_id": actor.member_id, "ids": encode_json(mutation_ids)}
+    return set(session.connection().scalars(_CLAIM_STATEMENT, parameters).all())
 
 
-def record_applied_ids(session: Session, actor: Actor, mutation_ids: Collection[str]) -> None:
-    parameters = {"author_id": actor.member_id, "mutation_ids": list(mutation_ids)}
-    session.connection().execute(_INSERT_APPLIED, parameters)
+def release_mutation_ids(session: Session, actor: Actor, mutation_ids: Collection[str]) -> None:
+    """Undo the claim of rejected mutations, so that they can be retried."""
+    if mutation_ids:
+        parameters = [{"author_id": actor.member_id, "id": item} for item in mutation_ids]
+        session.connection().execute(_RELEASE_STATEMENT, parameters)
 
 
 def list_erased_ids(session: Session, church_id: UUID) -> set[UUID]:
-    statement = select(Removal.row_id).where(Removal.church_id == church_id, Removal.erased)
-    return set(session.scalars(statement))
+    return set(session.scalars(_ERASED_STATEMENT, {"church_id": church_id}).all())

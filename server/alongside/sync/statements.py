@@ -11,8 +11,8 @@ from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import (
-    ARRAY,
     JSON,
+    ColumnElement,
     Executable,
     Table,
     TableValuedAlias,
@@ -25,7 +25,7 @@ from sqlalchemy import (
     select,
     update,
 )
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
 from alongside.models import FormerAssignment
@@ -38,10 +38,18 @@ def get_table(row_type: type[Row]) -> Table:
     return cast(Table, row_type.model.__table__)
 
 
+def encode_json(values: Collection[object]) -> str:
+    return to_json(list(values)).decode()
+
+
+def build_array_elements(parameter_name: str) -> ColumnElement[str]:
+    """Return the elements of the parameter `parameter_name`, which comes from `encode_json`."""
+    return func.json_array_elements_text(bindparam(parameter_name, type_=Text).cast(JSON))
+
+
 def load_rows(session: Session, row_type: type[RowT], row_ids: Collection[UUID]) -> list[RowT]:
-    result = session.execute(_build_select(get_table(row_type)), {"row_ids": list(row_ids)})
-    names = list(result.keys())
-    return [row_type.model_validate(dict(zip(names, values, strict=True))) for values in result]
+    result = session.scalars(_build_select(get_table(row_type)), {"row_ids": encode_json(row_ids)})
+    return [row_type.model_validate_json(row_json) for row_json in result.all()]
 
 
 def insert_rows(session: Session, row_type: type[Row], rows: Collection[WritableRow]) -> None:
@@ -92,7 +100,7 @@ def upsert_former_assignments(
 
 def _build_parameters(rows: Iterable[WritableRow]) -> dict[str, Any]:
     # `vars` includes the fields that are excluded from the wire format.
-    return {"rows": to_json([vars(row) for row in rows]).decode()}
+    return {"rows": encode_json([vars(row) for row in rows])}
 
 
 def _build_recordset(table: Table) -> TableValuedAlias:
@@ -105,16 +113,19 @@ def _build_recordset(table: Table) -> TableValuedAlias:
 
 @cache
 def _build_select(table: Table) -> Executable:
-    return select(table).where(table.c.id == any_(bindparam("row_ids", type_=ARRAY(Uuid))))
+    row_ids = select(build_array_elements("row_ids").cast(Uuid)).scalar_subquery()
+    row_json = func.row_to_json(table.table_valued()).cast(Text)
+    return select(row_json).where(table.c.id == any_(func.array(row_ids)))
 
 
 @cache
-def _build_insert(table: Table) -> Executable:
+def _build_insert(table: Table) -> Insert:
     return insert(table).from_select(list(table.columns), select(_build_recordset(table)))
 
 
 @cache
 def _build_update(table: Table) -> Executable:
-    records = _build_recordset(table)
-    values = {item.name: records.c[item.name] for item in table.columns if not item.primary_key}
-    return update(table).where(table.c.id == records.c.id).values(values)
+    # Every row conflicts, and is found by its key. An UPDATE's join can be planned as a full scan.
+    statement = _build_insert(table)
+    values = {item.name: item for item in statement.excluded if not item.primary_key}
+    return statement.on_conflict_do_update(index_elements=[table.c.id], set_=values)
