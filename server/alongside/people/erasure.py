@@ -7,26 +7,25 @@ from sqlalchemy.orm import Session
 
 from alongside.audit.service import record_audit_event
 from alongside.auth.caller import Actor
-from alongside.clock import convert_to_epoch_ms
 from alongside.errors import NotFoundError
 from alongside.models import Person
+from alongside.sync.fields import override_field
 from alongside.sync.rows import PERSON_ROW_TYPES, PersonRow
 from alongside.sync.scope import is_row_in_scope
 from alongside.sync.statements import get_table
-from alongside.sync.writer import ChurchWriter, open_church_writer
+from alongside.sync.writer import ChurchWriter
+from alongside.team.locking import open_team_writer
 
 
 def restore_person(session: Session, actor: Actor, person_id: UUID) -> None:
     """Undo the deletion of `person_id`, timeline included. Repeating it changes nothing."""
-    with open_church_writer(session, actor.church_id) as writer:
-        person = _get_managed_person(writer, actor, person_id)
+    with open_team_writer(session, actor) as (writer, current_actor):
+        person = _get_managed_person(writer, current_actor, person_id)
         if not person.deleted:
             return
-        person.deleted = False
         person.updated_at = writer.now
         # An earlier deletion that is still in a device's outbox must lose to this write.
-        person.field_times["deleted"] = convert_to_epoch_ms(writer.now)
-        writer.save_row(person)
+        writer.save_row(override_field(person, "deleted", False, writer.now))
         writer.republish_person_rows(person_id)
         record_audit_event(writer, actor.member_id, "person_restored", person_id=person_id)
 
@@ -36,8 +35,8 @@ def erase_person(session: Session, actor: Actor, person_id: UUID) -> None:
 
     The person's files are discarded. Call `delete_discarded_files` after the commit.
     """
-    with open_church_writer(session, actor.church_id) as writer:
-        _get_managed_person(writer, actor, person_id)
+    with open_team_writer(session, actor) as (writer, current_actor):
+        _get_managed_person(writer, current_actor, person_id)
         writer.record_removal(PersonRow, person_id, erased=True)
         for row_type in reversed(PERSON_ROW_TYPES):
             table = get_table(row_type)
