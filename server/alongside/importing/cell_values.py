@@ -48,12 +48,14 @@ def _parse_phone_number(text: str, region: str) -> str | None:
     if _SCIENTIFIC_NOTATION.fullmatch(text):
         # The spreadsheet has rounded the last digits away.
         return None
-    numeric_match = _NUMERIC_CELL.fullmatch(text)
-    if numeric_match is None:
-        return normalize_phone_number(text, region)
+    if numeric_match := _NUMERIC_CELL.fullmatch(text):
+        text = _restore_prefix(numeric_match[1].replace(",", ""), region)
+    # Unlike a number typed into the app, this one cannot be confirmed with its owner.
+    return normalize_phone_number(text, region, allow_unassigned_range=True)
 
-    # A cell stored as a number has lost its leading zero or its `+`.
-    digits = numeric_match[1].replace(",", "")
+
+def _restore_prefix(digits: str, region: str) -> str:
+    """Return `digits` with the leading zero or `+` that a cell stored as a number has lost."""
     prefixes = ["", "0", "+"] if len(digits) >= MIN_INTERNATIONAL_DIGITS else ["", "0"]
-    numbers = (normalize_phone_number(prefix + digits, region) for prefix in prefixes)
-    return next(filter(None, numbers), None)
+    candidates = (prefix + digits for prefix in prefixes)
+    return next((item for item in candidates if normalize_phone_number(item, region)), digits)

@@ -41,6 +41,7 @@ ROW_MESSAGES: dict[RowReason, str] = {
     "invalid_phone": "invalid phone number, kept in a note",
     "unknown_assignee": "the assignee does not name exactly one active member, left unassigned",
     "unknown_step": "unknown or archived pipeline step, not enrolled",
+    "unlabeled_value": "a value in a column without a header was ignored, cells may be shifted",
 }
 
 
@@ -79,6 +80,8 @@ def import_people(
 
 
 def _build_mapping(headers: list[str], column_options: list[str]) -> ColumnMapping:
+    if not any(headers):
+        raise InvalidInputError("the file has no header row; add one that names its columns")
     mapping = guess_mapping(headers)
     for option in column_options:
         header, _, field_name = option.rpartition("=")

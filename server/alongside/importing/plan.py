@@ -19,7 +19,7 @@ from alongside.models import Step
 from alongside.sync import rows
 
 SkipReason = Literal["missing_name", "value_too_long", "not_a_person"]
-WarningReason = Literal["invalid_phone", "unknown_assignee", "unknown_step"]
+WarningReason = Literal["invalid_phone", "unknown_assignee", "unknown_step", "unlabeled_value"]
 RowReason = DuplicateReason | SkipReason | WarningReason
 
 _TOTAL_ROW_KEYS = frozenset({"total", "totals", "subtotal", "grandtotal", "totalgeneral"})
@@ -77,7 +77,7 @@ def plan_import(session: Session, actor: Actor, request: ImportRequest) -> Impor
         else:
             person = _plan_person(resolver, record)
             plan.people.append(person)
-            for warning in _list_warnings(person):
+            for warning in _list_warnings(request, row, person):
                 plan.warnings.append(RowReport(row.number, record.full_name, warning))
     return plan
 
@@ -130,7 +130,9 @@ def _plan_person(resolver: ReferenceResolver, record: PersonRecord) -> PlannedPe
     return PlannedPerson(uuid4(), record, values, list(steps.values()))
 
 
-def _list_warnings(person: PlannedPerson) -> list[WarningReason]:
+def _list_warnings(
+    request: ImportRequest, row: SheetRow, person: PlannedPerson
+) -> list[WarningReason]:
     warnings: list[WarningReason] = []
     if person.record.has_invalid_phone:
         warnings.append("invalid_phone")
@@ -138,4 +140,9 @@ def _list_warnings(person: PlannedPerson) -> list[WarningReason]:
         warnings.append("unknown_assignee")
     if len(person.steps) < len(person.record.steps):
         warnings.append("unknown_step")
+    # An unquoted delimiter within a cell shifts the last value past the last header.
+    last_index = len(row.cells) - 1
+    is_labeled = request.spreadsheet.headers[last_index] or request.mapping[last_index]
+    if request.spreadsheet.has_header and not is_labeled:
+        warnings.append("unlabeled_value")
     return warnings

@@ -85,7 +85,8 @@ class RecordParser:
         if first_name := self._get_value(cells, "first_name"):
             return first_name, last_name
         if full_name := self._get_value(cells, "full_name"):
-            return split_full_name(full_name)
+            first_name, remaining_name = split_full_name(full_name)
+            return first_name, remaining_name or last_name
         # A person requires a first name, so a last name alone takes its position.
         return last_name, ""
 

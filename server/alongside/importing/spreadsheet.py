@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from alongside.importing.cell_values import parse_phone_cell
 from alongside.importing.columns import guess_mapping, has_name_field
 from alongside.importing.errors import SpreadsheetError
 from alongside.importing.file_formats import (
@@ -20,9 +21,16 @@ class Spreadsheet:
     #: The workbook's other non-empty sheets, which are not imported.
     ignored_sheet_names: list[str]
 
+    @property
+    def has_header(self) -> bool:
+        return any(self.headers)
 
-def read_spreadsheet(content: bytes, region: str, *, has_header: bool = True) -> Spreadsheet:
-    """Return the first sheet with a name column, or else the first that is not empty."""
+
+def read_spreadsheet(content: bytes, region: str, *, has_header: bool | None = None) -> Spreadsheet:
+    """Return the first sheet with a name column, or else the first that is not empty.
+
+    A `has_header` of None detects whether the table starts with a header or with a person.
+    """
     sheets = {name: rows for name, rows in read_sheets(content, region).items() if rows}
     if not sheets:
         raise SpreadsheetError("empty_file", "the file has no rows")
@@ -30,8 +38,9 @@ def read_spreadsheet(content: bytes, region: str, *, has_header: bool = True) ->
     rows = sheets.pop(next(recognized_names, next(iter(sheets))))
 
     header = _find_known_header(rows) or _find_first_table_row(rows)
-    header_index = rows.index(header)
-    data_rows = rows[header_index + 1 :] if has_header else rows[header_index:]
+    if has_header is None:
+        has_header = not _is_person_row(header, region)
+    data_rows = rows[rows.index(header) + 1 :] if has_header else rows
     if not data_rows:
         raise SpreadsheetError("empty_file", "the file has no rows below its header")
     require_row_count_within_limit(len(data_rows))
@@ -42,13 +51,18 @@ def read_spreadsheet(content: bytes, region: str, *, has_header: bool = True) ->
 
 
 def _find_known_header(rows: list[SheetRow]) -> SheetRow | None:
-    """Return the row that names the most fields, if one of them is a name."""
+    """Return the first row that names a name column, preferring one that names another too."""
     candidates = (row for row in rows[:MAX_HEADER_ROWS] if has_name_field(guess_mapping(row.cells)))
-    return max(candidates, key=_count_known_fields, default=None)
+    return max(candidates, key=_has_several_known_fields, default=None)
 
 
-def _count_known_fields(row: SheetRow) -> int:
-    return len(set(guess_mapping(row.cells)) - {None})
+def _has_several_known_fields(row: SheetRow) -> bool:
+    return len(set(guess_mapping(row.cells)) - {None}) > 1
+
+
+def _is_person_row(row: SheetRow, region: str) -> bool:
+    has_contact = any("@" in cell or any(parse_phone_cell(cell, region)) for cell in row.cells)
+    return has_contact and not has_name_field(guess_mapping(row.cells))
 
 
 def _find_first_table_row(rows: list[SheetRow]) -> SheetRow:

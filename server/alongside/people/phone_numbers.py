@@ -5,13 +5,16 @@ import re
 import phonenumbers
 
 
-def normalize_phone_number(text: str, region: str | None) -> str | None:
+def normalize_phone_number(
+    text: str, region: str | None, *, allow_unassigned_range: bool = False
+) -> str | None:
     """Return `text` in E.164, reading a national number in `region`, or None if it is invalid."""
     try:
         number = phonenumbers.parse(text, region)
     except phonenumbers.NumberParseException:
         return None
-    if not (phonenumbers.is_valid_number(number) or _has_national_format(number)):
+    is_valid = phonenumbers.is_valid_number(number)
+    if not (is_valid or (allow_unassigned_range and _has_national_format(number))):
         return None
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
@@ -21,11 +24,15 @@ def is_possible_phone_number(e164_number: str) -> bool:
     return phonenumbers.is_possible_number_string(e164_number, phonenumbers.UNKNOWN_REGION)
 
 
-def _has_national_format(number: phonenumbers.PhoneNumber) -> bool:
-    """Accept a well-formed number in a range that is not listed as assigned.
+def format_phone_number(e164_number: str) -> str:
+    number = phonenumbers.parse(e164_number)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
 
-    The default metadata of libphonenumber-js does the same, except for a calling code that
-    several countries share, where only the range identifies the country.
+
+def _has_national_format(number: phonenumbers.PhoneNumber) -> bool:
+    """Return whether `number` is well formed for its country, whatever its range.
+
+    Where several countries share a calling code, only an assigned range identifies the country.
     """
     regions = phonenumbers.region_codes_for_country_code(number.country_code or 0)
     metadata = phonenumbers.PhoneMetadata.metadata_for_region(regions[0])

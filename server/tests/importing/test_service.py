@@ -70,6 +70,12 @@ def test_row_with_an_invalid_number_is_imported_with_a_note(import_csv, leader):
     assert list_values(leader, "notes", "text") == ["Phone: 020 7946"]
 
 
+def test_row_shifted_by_an_unquoted_comma_is_reported(import_csv):
+    plan = import_csv("Name,Notes\nAnna,Sings\nBen,Tea, no milk")
+
+    assert list_reasons(plan.warnings) == [(3, "unlabeled_value")]
+
+
 def test_relatives_who_share_a_number_are_both_imported(import_csv, leader):
     import_csv("Name,Phone\nAnna King,020 7946 0018\nBen King,020 7946 0018")
 

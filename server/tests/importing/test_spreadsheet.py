@@ -85,6 +85,18 @@ def test_file_without_a_header_keeps_its_first_row():
     assert [row.cells[0] for row in spreadsheet.rows] == ["Anna", "Ben"]
 
 
+def test_row_with_a_phone_number_is_not_taken_for_the_header():
+    spreadsheet = read_spreadsheet(b"Anna\nBen,020 7946 0018\n", "GB")
+
+    assert [row.cells[0] for row in spreadsheet.rows] == ["Anna", "Ben"]
+
+
+def test_wider_header_further_down_hides_no_rows():
+    content = b"Name,Phone\nAnna,\nName,Phone,Email\nBen,,\n"
+
+    assert [row.number for row in read_spreadsheet(content, "GB").rows] == [2, 3, 4]
+
+
 def test_other_sheets_are_reported():
     content = build_workbook(Adults=CLEAN_ROWS, Empty=[], Youth=CLEAN_ROWS)
 
