@@ -9,6 +9,8 @@ from starlette.middleware.gzip import GZipMiddleware
 
 from alongside.auth.router import router as auth_router
 from alongside.config import Settings
+from alongside.console.app import mount_console
+from alongside.console.routes.imports import MAX_IMPORT_BYTES_BY_PATH
 from alongside.database import Database
 from alongside.error_handlers import UnhandledErrorMiddleware, register_error_handlers
 from alongside.health import router as health_router
@@ -40,6 +42,7 @@ ROUTERS = [
 MAX_BODY_BYTES_BY_PATH = {
     "/media": MAX_UPLOAD_BYTES,
     "/sync/push": MAX_PUSH_BYTES,
+    **MAX_IMPORT_BYTES_BY_PATH,
 }
 
 # Higher levels cost more time on a pull page than they save in transfer.
@@ -78,6 +81,7 @@ def build_app(settings: Settings, mailer: Mailer) -> FastAPI:
 
     for router in ROUTERS:
         app.include_router(router)
+    mount_console(app)
     register_error_handlers(app)
     app.add_middleware(UnhandledErrorMiddleware)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)

@@ -37,6 +37,21 @@ def list_people(
     )
 
 
+def list_active_step_ids(
+    session: Session, actor: Actor, person_ids: list[UUID]
+) -> dict[UUID, list[UUID]]:
+    """Return the steps that each of `person_ids` is in, most recently entered first."""
+    enrollments = (
+        select_visible(Enrollment, actor)
+        .where(Enrollment.person_id.in_(person_ids), Enrollment.status == "active")
+        .order_by(Enrollment.entered_step_at.desc())
+    )
+    step_ids_by_person: dict[UUID, list[UUID]] = {person_id: [] for person_id in person_ids}
+    for enrollment in session.scalars(enrollments):
+        step_ids_by_person[enrollment.person_id].append(enrollment.step_id)
+    return step_ids_by_person
+
+
 def get_visible_person(session: Session, actor: Actor, person_id: UUID) -> Person:
     person = session.scalar(select_visible(Person, actor).where(Person.id == person_id))
     if person is None:
