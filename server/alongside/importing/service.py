@@ -1,5 +1,6 @@
 """Writes an import through the same rules as a push."""
 
+from collections import defaultdict
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -11,9 +12,13 @@ from alongside.importing.plan import ImportPlan, ImportRequest, plan_import
 from alongside.sync import rows
 from alongside.sync.mutations import create_row
 from alongside.sync.rules.enrollments import build_enrollment_id
-from alongside.sync.writer import open_church_writer
+from alongside.sync.writer import ChurchWriter, open_church_writer
 
-ValuesById = dict[UUID, dict[str, Any]]
+#: Bounds the memory that one INSERT takes. All of them run in the same transaction.
+ROWS_PER_STATEMENT = 2000
+
+#: The values of new rows, by row type and id.
+NewRows = dict[type[rows.WritableRow], dict[UUID, dict[str, Any]]]
 
 
 def import_people(
@@ -23,10 +28,7 @@ def import_people(
     with open_church_writer(session, actor.church_id) as writer:
         # Planning under the lock makes a concurrent import of the same file find these people.
         plan = plan_import(session, actor, request)
-        for row_type, values_by_id in _build_new_rows(plan).items():
-            writer.preload_rows(row_type, values_by_id)
-            for row_id, values in values_by_id.items():
-                create_row(writer, actor, row_type, row_id, values)
+        create_rows(writer, actor, _build_new_rows(plan))
         if plan.people:
             actor_id = None if is_command_line else actor.member_id
             record_audit_event(
@@ -35,11 +37,18 @@ def import_people(
     return plan
 
 
-def _build_new_rows(plan: ImportPlan) -> dict[type[rows.WritableRow], ValuesById]:
-    """Return the rows to create, each table after the tables that it references."""
-    new_rows: dict[type[rows.WritableRow], ValuesById] = {
-        row_type: {} for row_type in rows.WRITABLE_ROW_TYPES
-    }
+def create_rows(writer: ChurchWriter, actor: Actor, new_rows: NewRows) -> None:
+    for row_type in rows.WRITABLE_ROW_TYPES:
+        values_by_id = new_rows.get(row_type, {})
+        writer.preload_rows(row_type, values_by_id)
+        for row_count, (row_id, values) in enumerate(values_by_id.items(), start=1):
+            create_row(writer, actor, row_type, row_id, values)
+            if row_count % ROWS_PER_STATEMENT == 0:
+                writer.flush()
+
+
+def _build_new_rows(plan: ImportPlan) -> NewRows:
+    new_rows: NewRows = defaultdict(dict)
     for row_type, names_by_id in plan.new_classifications.items():
         new_rows[row_type] = {row_id: {"name": name} for row_id, name in names_by_id.items()}
     for person in plan.people:

@@ -13,8 +13,9 @@ def normalize_phone_number(
         number = phonenumbers.parse(text, region)
     except phonenumbers.NumberParseException:
         return None
-    is_valid = phonenumbers.is_valid_number(number)
-    if not (is_valid or (allow_unassigned_range and _has_national_format(number))):
+    if not (
+        _has_assigned_range(number) or (allow_unassigned_range and _has_national_format(number))
+    ):
         return None
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
@@ -27,6 +28,12 @@ def is_possible_phone_number(e164_number: str) -> bool:
 def format_phone_number(e164_number: str) -> str:
     number = phonenumbers.parse(e164_number)
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+
+
+def _has_assigned_range(number: phonenumbers.PhoneNumber) -> bool:
+    """Return what `is_valid_number` does, which matches every range twice for a shared code."""
+    regions = phonenumbers.region_codes_for_country_code(number.country_code or 0)
+    return any(phonenumbers.is_valid_number_for_region(number, region) for region in regions)
 
 
 def _has_national_format(number: phonenumbers.PhoneNumber) -> bool:

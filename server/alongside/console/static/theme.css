@@ -31,14 +31,14 @@
 :root {
   --background: #efefe9;
   --surface: #e6e5dd;
-  --control: #f9f9f6;
-  --outline: #7d7c77;
-  --divider: #cfcec5;
+  --control: #fafaf6;
+  --outline: #82817b;
+  --divider: #d6d5cb;
   --text: #2c2b29;
   --secondary-text: #5e5e5a;
   --accent: #0b6b5a;
-  --accent-surface: #d2e3da;
-  --on-accent: #ffffff;
+  --accent-surface: #d3e7df;
+  --on-accent: #fafaf6;
   --warning: #8a4200;
   --warning-surface: #fbe9cf;
   --danger: #af101a;
@@ -54,16 +54,16 @@
 
     --background: #121211;
     --surface: #2c2b29;
-    --control: #1d1d1b;
-    --outline: #85847f;
-    --divider: #484743;
+    --control: #1d1c1b;
+    --outline: #82817b;
+    --divider: #403f3c;
     --text: #e6e5dd;
     --secondary-text: #acaba5;
     --accent: #6fd3bc;
-    --accent-surface: #1d3f37;
+    --accent-surface: #12332c;
     --on-accent: #121211;
     --warning: #f5b95f;
-    --warning-surface: #46320f;
+    --warning-surface: #3d2b10;
     --danger: #fc8177;
   }
 }
