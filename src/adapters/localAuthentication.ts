@@ -1,0 +1,6 @@
+export interface LocalAuthentication {
+  /** Returns whether the phone has biometrics or a passcode set up. */
+  isAvailable: () => Promise<boolean>;
+  /** Shows the system's prompt, and resolves with whether the member passed it. */
+  authenticateUser: (promptMessage: string) => Promise<boolean>;
+}

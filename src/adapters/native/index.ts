@@ -1,0 +1,31 @@
+import type { AppAdapters } from '..';
+import { nativeAppState } from './appState';
+import { nativeCalendar } from './calendar';
+import { nativeContacts } from './contacts';
+import { NativeDateTimePicker } from './DateTimePicker';
+import { nativeDevice } from './device';
+import { nativeLinks } from './links';
+import { nativeLocalAuthentication } from './localAuthentication';
+import { nativeNetwork } from './network';
+import { nativeNotifications } from './notifications';
+import { nativePermissions } from './permissions';
+import { nativeSecureStore } from './secureStore';
+import { nativeSharing } from './sharing';
+import { nativeSqlite } from './sqlite';
+
+export const nativeAdapters: AppAdapters = {
+  appState: nativeAppState,
+  calendar: nativeCalendar,
+  clock: { now: () => new Date() },
+  contacts: nativeContacts,
+  device: nativeDevice,
+  links: nativeLinks,
+  localAuthentication: nativeLocalAuthentication,
+  network: nativeNetwork,
+  notifications: nativeNotifications,
+  permissions: nativePermissions,
+  secureStore: nativeSecureStore,
+  sharing: nativeSharing,
+  sqlite: nativeSqlite,
+  DateTimePicker: NativeDateTimePicker,
+};

@@ -1,0 +1,18 @@
+import type { Transport } from '../network';
+
+/** The runtime's own `fetch` and `WebSocket`. */
+export const nativeTransport: Transport = {
+  fetch: (request, signal) => fetch(request, { signal, credentials: 'omit' }),
+  openSocket(url, handlers) {
+    const socket = new WebSocket(url);
+    socket.onopen = handlers.onOpen;
+    socket.onmessage = event => handlers.onMessage(String(event.data));
+    socket.onclose = handlers.onClose;
+    return {
+      send(text) {
+        if (socket.readyState === WebSocket.OPEN) socket.send(text);
+      },
+      close: () => socket.close(),
+    };
+  },
+};

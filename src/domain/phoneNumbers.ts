@@ -1,0 +1,26 @@
+/** Phone numbers. The server has the same rule; fixtures/phone-numbers.json tests both. */
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js/max';
+
+export type Region = CountryCode;
+
+export function parseRegion(regionCode: string | null): Region | null {
+  return regionCode !== null && isSupportedCountry(regionCode) ? regionCode : null;
+}
+
+/** Returns `text` in E.164, reading a national number in `region`, or null if it is invalid. */
+export function normalizePhoneNumber(text: string, region: Region | null): string | null {
+  const phoneNumber = parsePhoneNumberFromString(text, region ?? undefined);
+  return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+export function formatPhoneNumber(e164Number: string): string {
+  return parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number;
+}
+
+export function findPhoneRegion(e164Number: string): Region | null {
+  return parsePhoneNumberFromString(e164Number)?.country ?? null;
+}
