@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  findPhoneRegion,
+  formatPhoneNumber,
+  normalizePhoneNumber,
+  type Region,
+} from '../../domain/phoneNumbers';
+import { getCountryName, listCountryOptions } from '../../i18n/countries';
+import { CaretDownIcon } from '../ui/icons';
+import { OptionSheet } from '../ui/OptionSheet';
+import { TextButton } from '../ui/TextButton';
+import type { TextFieldProps } from '../ui/TextField';
+import { FormTextField } from './FormTextField';
+import type { Form } from './useForm';
+
+export interface PhoneValues {
+  phone: string;
+  phoneRegion: Region | null;
+}
+
+/** A national number can be valid in several countries, so this shows what will be saved. */
+export function PhoneField<Values extends PhoneValues>({
+  form,
+  ref,
+}: { form: Form<Values> } & Pick<TextFieldProps, 'ref'>) {
+  const { t } = useTranslation();
+  const [isChoosingCountry, setIsChoosingCountry] = useState(false);
+  const { phone, phoneRegion } = form.values;
+  const e164Number = normalizePhoneNumber(phone, phoneRegion);
+  const region = (e164Number === null ? null : findPhoneRegion(e164Number)) ?? phoneRegion;
+
+  return (
+    <>
+      <FormTextField
+        ref={ref}
+        form={form}
+        name="phone"
+        label={t('fields.phone')}
+        inputMode="tel"
+        autoComplete="off"
+        hint={
+          e164Number
+            ? t('fields.phoneSavedAs', { number: formatPhoneNumber(e164Number) })
+            : undefined
+        }
+        trailing={
+          <TextButton
+            label={region ?? t('fields.country')}
+            aria-label={region ? `${t('fields.country')}, ${getCountryName(region)}` : undefined}
+            icon={CaretDownIcon}
+            onPress={() => setIsChoosingCountry(true)}
+            style={{ flexDirection: 'row-reverse' }}
+          />
+        }
+      />
+      {isChoosingCountry && (
+        <OptionSheet<Region | null>
+          title={t('fields.country')}
+          options={listCountryOptions()}
+          value={region}
+          onSelect={value => form.setValue('phoneRegion', value)}
+          onClose={() => setIsChoosingCountry(false)}
+        />
+      )}
+    </>
+  );
+}

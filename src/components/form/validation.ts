@@ -1,0 +1,34 @@
+import { t } from 'i18next';
+import { string, type StringSchema } from 'yup';
+import { normalizePhoneNumber, type Region } from '../../domain/phoneNumbers';
+
+/** Pass an entry of `fieldLimits`, which is generated from the server's rules. */
+export function buildTextSchema({ max }: { max: number }): StringSchema {
+  return string()
+    .trim()
+    .max(max, () => t('validation.tooLong', { max }));
+}
+
+export function buildRequiredTextSchema(limit: { max: number }): StringSchema {
+  return buildTextSchema(limit).required(() => t('validation.required'));
+}
+
+export function buildEmailSchema(limit: { max: number }): StringSchema {
+  return buildTextSchema(limit).email(() => t('validation.email'));
+}
+
+/** Validates `phone` in the region of the sibling field `phoneRegion`. */
+export const phoneSchema = string()
+  .trim()
+  .test({
+    name: 'phone',
+    message: () => t('validation.phone'),
+    test(text, context) {
+      const { phoneRegion } = context.parent as { phoneRegion: Region | null };
+      return !text || normalizePhoneNumber(text, phoneRegion) !== null;
+    },
+  });
+
+export function trimToNull(text: string): string | null {
+  return text.trim() || null;
+}

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { hideSnackbar, snackbarStore } from '../../stores/snackbarStore';
+import { radii, spacing } from '../../theme/tokens';
+import { createStyleHook } from '../../theme/useTheme';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const DURATION_MS = 4_000;
+const DURATION_WITH_ACTION_MS = 7_000;
+/** Clears the tab bar and the capture button. */
+const BOTTOM_OFFSET = 156;
+
+/** Shows the message of `showSnackbar`. Touches pass through it, except on its action. */
+export function Snackbar() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { message } = useStore(snackbarStore);
+
+  useEffect(() => {
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(hideSnackbar, message.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  // A message can name a person, so it must not outlive the session.
+  useEffect(() => hideSnackbar, []);
+
+  if (!message) return null;
+  const { text, action } = message;
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[styles.snackbar, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <View pointerEvents="none" style={styles.text}>
+        <Text color="textInverse">{text}</Text>
+      </View>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="accentInverse"
+          onPress={() => {
+            hideSnackbar();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  snackbar: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.text,
+  },
+  text: { flex: 1, padding: spacing.md },
+}));
