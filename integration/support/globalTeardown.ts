@@ -1,0 +1,3 @@
+export default function tearDownServer(): Promise<void> {
+  return globalThis.stopTestServer();
+}

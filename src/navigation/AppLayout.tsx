@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import { Snackbar } from '../components/ui/Snackbar';
+import { useReminderTaps } from './useReminderTaps';
+import { useStackOptions } from './useStackOptions';
+import { WorkspaceProvider } from './WorkspaceProvider';
+
+export function AppLayout() {
+  useReminderTaps();
+  return (
+    <WorkspaceProvider>
+      <Stack screenOptions={useStackOptions()} />
+      <Snackbar />
+    </WorkspaceProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export { RedirectToToday as default } from '../navigation/RedirectToToday';

@@ -1,0 +1,1 @@
+export { NoMembershipScreen as default } from '../screens/noMembership/NoMembershipScreen';
