@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { openPipelinesQuery } from '../../db/queries/pipelines';
+import { enrollPeople } from '../../db/repositories/enrollments';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { reportSave } from '../feedback';
+import { OptionSheet } from '../ui/OptionSheet';
+
+interface EnrollSheetProps {
+  personIds: string[];
+  excludedPipelineIds?: string[];
+  onEnrolled?: () => void;
+  onClose: () => void;
+}
+
+/** Enrolls people in a step of a pipeline that accepts new enrollments. */
+export function EnrollSheet({
+  personIds,
+  excludedPipelineIds = [],
+  onEnrolled,
+  onClose,
+}: EnrollSheetProps) {
+  const { t } = useTranslation('pipelines');
+  const workspace = useWorkspace();
+  const { data: pipelines = [] } = useLocalQuery(openPipelinesQuery);
+  const options = pipelines
+    .filter(({ id }) => !excludedPipelineIds.includes(id))
+    .flatMap(({ name, steps }) =>
+      steps.map(step => ({ step, value: step.id, label: step.name, description: name })),
+    );
+  const enrollInStep = (stepId: string) => {
+    const option = options.find(({ value }) => value === stepId);
+    if (option) reportSave(enrollPeople(workspace, personIds, option.step), onEnrolled);
+  };
+  return (
+    <OptionSheet title={t('enroll')} options={options} onSelect={enrollInStep} onClose={onClose} />
+  );
+}
