@@ -91,12 +91,10 @@ def has_name_field(mapping: ColumnMapping) -> bool:
     return not NAME_FIELDS.isdisjoint(mapping)
 
 
-def group_column_indexes(
+def sort_mapped_columns(
     headers: Sequence[str], mapping: ColumnMapping
-) -> dict[ImportField, list[int]]:
-    """Return the indexes of each field's columns, most preferred first."""
+) -> list[tuple[int, ImportField]]:
+    """Return the index and field of each imported column, most preferred header first."""
     ranks = [_RANKS_BY_KEY.get(build_header_key(header), len(_RANKS_BY_KEY)) for header in headers]
-    indexes = sorted(range(len(headers)), key=lambda index: ranks[index])
-    return {
-        field: [index for index in indexes if mapping[index] == field] for field in HEADERS_BY_FIELD
-    }
+    columns = [(index, field) for index, field in enumerate(mapping) if field]
+    return sorted(columns, key=lambda column: ranks[column[0]])

@@ -22,6 +22,7 @@ SkipReason = Literal["missing_name", "value_too_long", "not_a_person"]
 WarningReason = Literal["invalid_phone", "unknown_assignee", "unknown_step", "unlabeled_value"]
 RowReason = DuplicateReason | SkipReason | WarningReason
 
+_NIL_ID = UUID(int=0)
 _TOTAL_ROW_KEYS = frozenset({"total", "totals", "subtotal", "grandtotal", "totalgeneral"})
 
 
@@ -94,10 +95,11 @@ def _find_skip_reason(row: SheetRow, headers: list[str], record: PersonRecord) -
 def _is_within_field_limits(record: PersonRecord) -> bool:
     try:
         for name in ("first_name", "last_name", "email", "social_handle"):
-            _get_field_adapter(rows.PersonRow, name).validate_python(getattr(record, name))
+            if value := getattr(record, name):
+                _get_field_adapter(rows.PersonRow, name).validate_python(value)
         for name in filter(None, (*record.categories, record.home_group, record.department)):
             _get_field_adapter(rows.ClassificationRow, "name").validate_python(name)
-        placeholder_ids = [UUID(int=0)] * len(record.categories)
+        placeholder_ids = [_NIL_ID] * len(record.categories)
         _get_field_adapter(rows.PersonRow, "category_ids").validate_python(placeholder_ids)
         _get_field_adapter(rows.NoteRow, "text").validate_python(record.note)
     except ValidationError:

@@ -1,6 +1,7 @@
 """Interprets a spreadsheet row as a person, without the database."""
 
-from collections.abc import Mapping, Sequence
+from collections import defaultdict
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import chain
 
@@ -13,8 +14,8 @@ from alongside.importing.cell_values import (
 from alongside.importing.columns import (
     ColumnMapping,
     ImportField,
-    group_column_indexes,
     has_name_field,
+    sort_mapped_columns,
 )
 from alongside.importing.errors import SpreadsheetError
 
@@ -53,76 +54,70 @@ class RecordParser:
             raise SpreadsheetError("mapping_required", message)
         self._headers = headers
         self._region = region
-        self._indexes_by_field = group_column_indexes(headers, mapping)
+        self._columns = sort_mapped_columns(headers, mapping)
 
     def parse_row(self, cells: list[str]) -> PersonRecord:
-        first_name, last_name = self._parse_name(cells)
-        phone, other_phone_indexes = self._parse_phone(cells)
-        email, other_email_indexes = self._parse_email(cells)
+        cells_by_field: dict[ImportField, dict[int, str]] = defaultdict(dict)
+        values: dict[ImportField, str] = defaultdict(str)
+        for index, field in self._columns:
+            if index < len(cells) and cells[index] not in PLACEHOLDERS:
+                cells_by_field[field][index] = cells[index]
+                values.setdefault(field, collapse_whitespace(cells[index]))
+
+        first_name, last_name = _parse_name(values)
+        phone, other_phone_indexes = _choose_first_value(
+            cells_by_field["phone"], self._parse_phones
+        )
+        email, other_email_indexes = _choose_first_value(cells_by_field["email"], split_list)
         # A person has one number and one address, so the note keeps the others.
-        note_lines = [cells[index] for index in self._list_filled_indexes(cells, "note")] + [
-            f"{self._headers[index]}: {cells[index]}" if self._headers[index] else cells[index]
-            for index in other_phone_indexes + other_email_indexes
-        ]
+        note_lines = list(cells_by_field["note"].values())
+        for index in other_phone_indexes + other_email_indexes:
+            header = self._headers[index]
+            note_lines.append(f"{header}: {cells[index]}" if header else cells[index])
+
         return PersonRecord(
-            id=self._get_value(cells, "id").lower(),
+            id=values["id"].lower(),
             first_name=first_name,
             last_name=last_name,
             phone=phone,
             has_invalid_phone=not phone and bool(other_phone_indexes),
             email=email,
-            social_handle=self._get_value(cells, "social_handle"),
-            assignee=self._get_value(cells, "assignee"),
-            categories=self._list_items(cells, "categories"),
-            home_group=self._get_value(cells, "home_group"),
-            department=self._get_value(cells, "department"),
-            steps=self._list_items(cells, "steps"),
+            social_handle=values["social_handle"],
+            assignee=values["assignee"],
+            categories=_split_cells(cells_by_field["categories"]),
+            home_group=values["home_group"],
+            department=values["department"],
+            steps=_split_cells(cells_by_field["steps"]),
             note="\n".join(note_lines),
         )
 
-    def _parse_name(self, cells: list[str]) -> tuple[str, str]:
-        last_name = self._get_value(cells, "last_name")
-        if first_name := self._get_value(cells, "first_name"):
-            return first_name, last_name
-        if full_name := self._get_value(cells, "full_name"):
-            first_name, remaining_name = split_full_name(full_name)
-            return first_name, remaining_name or last_name
-        # A person requires a first name, so a last name alone takes its position.
-        return last_name, ""
+    def _parse_phones(self, cell: str) -> list[str | None]:
+        return parse_phone_cell(cell, self._region)
 
-    def _parse_phone(self, cells: list[str]) -> tuple[str, list[int]]:
-        numbers_by_index = {
-            index: parse_phone_cell(cells[index], self._region)
-            for index in self._list_filled_indexes(cells, "phone")
-        }
-        return _choose_first_value(numbers_by_index)
 
-    def _parse_email(self, cells: list[str]) -> tuple[str, list[int]]:
-        indexes = self._list_filled_indexes(cells, "email")
-        return _choose_first_value({index: split_list(cells[index]) for index in indexes})
+def _parse_name(values: Mapping[ImportField, str]) -> tuple[str, str]:
+    if values["first_name"]:
+        return values["first_name"], values["last_name"]
+    if values["full_name"]:
+        first_name, last_name = split_full_name(values["full_name"])
+        return first_name, last_name or values["last_name"]
+    # A person requires a first name, so a last name alone takes its position.
+    return values["last_name"], ""
 
-    def _get_value(self, cells: list[str], field: ImportField) -> str:
-        indexes = self._list_filled_indexes(cells, field)
-        return collapse_whitespace(cells[indexes[0]]) if indexes else ""
 
-    def _list_items(self, cells: list[str], field: ImportField) -> tuple[str, ...]:
-        indexes = self._list_filled_indexes(cells, field)
-        return tuple(item for index in indexes for item in split_list(cells[index]))
-
-    def _list_filled_indexes(self, cells: list[str], field: ImportField) -> list[int]:
-        return [
-            index
-            for index in self._indexes_by_field[field]
-            if index < len(cells) and cells[index] not in PLACEHOLDERS
-        ]
+def _split_cells(cells_by_index: Mapping[int, str]) -> tuple[str, ...]:
+    return tuple(chain.from_iterable(map(split_list, cells_by_index.values())))
 
 
 def _choose_first_value(
-    values_by_index: Mapping[int, Sequence[str | None]],
+    cells_by_index: Mapping[int, str], parse_cell: Callable[[str], Sequence[str | None]]
 ) -> tuple[str, list[int]]:
     """Return the first valid value, and the indexes of the cells that hold anything else."""
-    first_value = next(filter(None, chain.from_iterable(values_by_index.values())), "")
-    other_indexes = [
-        index for index, values in values_by_index.items() if set(values) - {first_value}
-    ]
+    first_value = ""
+    other_indexes = []
+    for index, cell in cells_by_index.items():
+        values = parse_cell(cell)
+        first_value = first_value or next(filter(None, values), "")
+        if set(values) - {first_value}:
+            other_indexes.append(index)
     return first_value, other_indexes

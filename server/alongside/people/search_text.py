@@ -15,9 +15,10 @@ _REPLACEMENTS = str.maketrans(
 
 def normalize_search_text(text: str) -> str:
     """Return `text` without case, accents, apostrophes, hyphens or repeated spaces."""
-    decomposed = unicodedata.normalize("NFKD", text)
-    letters = "".join(item for item in decomposed if unicodedata.category(item) != "Mn")
-    return " ".join(letters.lower().translate(_REPLACEMENTS).split())
+    if not text.isascii():
+        decomposed = unicodedata.normalize("NFKD", text)
+        text = "".join(item for item in decomposed if unicodedata.category(item) != "Mn")
+    return " ".join(text.lower().translate(_REPLACEMENTS).split())
 
 
 def extract_phone_digits(query: str) -> str | None:
