@@ -1,4 +1,5 @@
 import { commitAction, type Action, type WriteContext } from '../action';
+import type { ClassificationTableName } from '../queries/classifications';
 import { lastCapturePipelineId } from '../queries/preferences';
 import type { Person } from '../tables';
 import { writeEnrollment, type StepReference } from './enrollments';
@@ -58,6 +59,36 @@ export function updatePerson(
   values: Partial<NewPerson>,
 ): Promise<void> {
   return commitAction(context, action => action.updateRow('people', personId, values));
+}
+
+/** The server moves each former assignee's open tasks along with the person. */
+export function assignPeople(
+  context: WriteContext,
+  personIds: string[],
+  assigneeId: string,
+): Promise<void> {
+  return commitAction(context, async action => {
+    for (const personId of personIds) await action.updateRow('people', personId, { assigneeId });
+  });
+}
+
+/** Adds a category to those that each person has, or replaces their home group or department. */
+export function classifyPeople(
+  context: WriteContext,
+  personIds: string[],
+  { tableName, id }: { tableName: ClassificationTableName; id: string },
+): Promise<void> {
+  return commitAction(context, async action => {
+    for (const personId of personIds) {
+      const { categoryIds } = await action.getRow('people', personId);
+      const valuesByTable = {
+        categories: { categoryIds: [...new Set([...categoryIds, id])] },
+        homeGroups: { homeGroupId: id },
+        departments: { departmentId: id },
+      };
+      await action.updateRow('people', personId, valuesByTable[tableName]);
+    }
+  });
 }
 
 export function deletePerson(context: WriteContext, personId: string): Promise<void> {

@@ -9,16 +9,17 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { MagnifyingGlassIcon, UsersIcon } from '../../components/ui/icons';
 import { Row } from '../../components/ui/Row';
 import { SearchField } from '../../components/ui/SearchField';
-import { peopleQuery } from '../../db/queries/people';
+import { peopleQuery } from '../../db/queries/peopleSearch';
 import { formatFullName } from '../../domain/names';
 import { formatPhoneNumber } from '../../domain/phoneNumbers';
+import { useDeviceRegion } from '../../hooks/useDeviceRegion';
 import { usePagedQuery } from '../../hooks/useLocalQuery';
 import { hrefs } from '../../navigation/hrefs';
 
 export function PeopleScreen() {
   const { t } = useTranslation(['people', 'common']);
   const [search, setSearch] = useState('');
-  const people = usePagedQuery(peopleQuery, { search });
+  const people = usePagedQuery(peopleQuery, { search, region: useDeviceRegion() });
   return (
     <TabScreen>
       <ListContent
