@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { OutcomePrompt } from '../components/followUp/OutcomePrompt';
 import { Snackbar } from '../components/ui/Snackbar';
 import { useReminderTaps } from './useReminderTaps';
 import { useStackOptions } from './useStackOptions';
@@ -9,6 +10,7 @@ export function AppLayout() {
   return (
     <WorkspaceProvider>
       <Stack screenOptions={useStackOptions()} />
+      <OutcomePrompt />
       <Snackbar />
     </WorkspaceProvider>
   );
