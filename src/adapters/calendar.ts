@@ -1,5 +1,6 @@
 export interface CalendarEvent {
   title: string;
+  notes: string;
   startsAt: string;
   endsAt: string;
 }

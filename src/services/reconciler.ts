@@ -19,10 +19,7 @@ export function createReconciler(
   operation: () => Promise<void>,
 ): Reconciler {
   const mutex = new Mutex();
-  const reconcile = createSingleFlight(
-    () => operation().catch((error: unknown) => logError('Reconciling', error)),
-    mutex,
-  );
+  const reconcile = createSingleFlight(() => operation().catch(logFailure), mutex);
   let subscriptions: Unsubscribe[] = [];
 
   return {
@@ -44,4 +41,16 @@ export function createReconciler(
       await mutex.runExclusive(() => undefined);
     },
   };
+}
+
+/** Runs `operation` on each of `items` in turn. A failure is logged and does not stop the rest. */
+export async function reconcileEach<Item>(
+  items: Item[],
+  operation: (item: Item) => Promise<void>,
+): Promise<void> {
+  for (const item of items) await operation(item).catch(logFailure);
+}
+
+function logFailure(error: unknown): void {
+  logError('Reconciling', error);
 }

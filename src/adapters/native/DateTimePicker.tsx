@@ -20,6 +20,7 @@ function AndroidPicker({
     <SystemPicker
       {...{ mode, value, minimumDate, maximumDate, onDismiss }}
       onValueChange={(_, date) => onConfirm(date)}
+      onError={onDismiss}
     />,
   );
   return picker;

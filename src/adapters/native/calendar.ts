@@ -27,8 +27,8 @@ async function getWritableCalendarId(): Promise<string> {
   );
 }
 
-function buildEventDetails({ title, startsAt, endsAt }: CalendarEvent) {
-  return { title, startDate: new Date(startsAt), endDate: new Date(endsAt) };
+function buildEventDetails({ title, notes, startsAt, endsAt }: CalendarEvent) {
+  return { title, notes, startDate: new Date(startsAt), endDate: new Date(endsAt) };
 }
 
 export const nativeCalendar: Calendar = {

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Task } from '../../db/tables';
+import { formatLocalDate } from '../../domain/calendarDays';
+import { formatFullName, type PersonName } from '../../domain/names';
+import { useCurrentMinute } from '../../hooks/useCurrentTime';
+import { useMembers } from '../../hooks/useMembers';
+import { useMembership } from '../../hooks/useWorkspace';
+import { formatDay, formatDayAndTime } from '../../i18n/dates';
+import { hrefs } from '../../navigation/hrefs';
+import { radii, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { CheckMark } from '../ui/CheckMark';
+import { UserIcon } from '../ui/icons';
+import { IconText } from '../ui/IconText';
+import { PressableSurface } from '../ui/PressableSurface';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { useToggleTask } from './useToggleTask';
+
+interface TaskRowProps {
+  task: Task;
+  /** Named below the title. Omit it on the person's own screen. */
+  person?: PersonName | null;
+  trailingControl?: ReactNode;
+}
+
+/** A task whose checkbox completes or reopens it, and whose text opens its form. */
+export function TaskRow({ task, person, trailingControl }: TaskRowProps) {
+  const { memberId } = useMembership();
+  const { getAssigneeName } = useMembers();
+  const toggleTask = useToggleTask();
+  return (
+    <Row
+      title={task.title}
+      subtitle={person ? formatFullName(person) : undefined}
+      color={task.done ? 'textSecondary' : 'text'}
+      onPress={() => router.navigate(hrefs.task(task.id))}
+      trailingControl={trailingControl}
+      leadingControl={
+        <PressableSurface
+          role="checkbox"
+          aria-label={task.title}
+          aria-checked={task.done}
+          onPress={() => toggleTask(task)}
+          style={styles.checkbox}
+        >
+          <CheckMark checked={task.done} />
+        </PressableSurface>
+      }
+    >
+      <TaskStatus task={task} />
+      {task.assigneeId !== memberId && (
+        <IconText icon={UserIcon} text={getAssigneeName(task.assigneeId)} numberOfLines={1} />
+      )}
+    </Row>
+  );
+}
+
+function TaskStatus({ task: { done, doneAt, dueAt } }: { task: Task }) {
+  const { t } = useTranslation('tasks');
+  const now = useCurrentMinute();
+  const today = formatLocalDate(now);
+  const isOverdue = !done && dueAt !== null && dueAt < now;
+  const parts = done
+    ? [t('status.done'), doneAt && formatDay(doneAt, today)]
+    : [isOverdue && t('status.overdue'), dueAt && formatDayAndTime(dueAt, today)];
+  const text = parts.filter(Boolean).join(' · ');
+  if (text === '') return null;
+  return (
+    <Text variant="metadata" color={isOverdue ? 'warning' : 'textSecondary'}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+});

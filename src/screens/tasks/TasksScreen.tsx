@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Heading } from '../../components/layout/Heading';
+import { ListContent } from '../../components/layout/ListContent';
+import { TabScreen } from '../../components/layout/TabScreen';
+import { TaskRow } from '../../components/tasks/TaskRow';
+import { Button } from '../../components/ui/Button';
+import { Chip } from '../../components/ui/Chip';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Flex } from '../../components/ui/Flex';
+import { ListChecksIcon, PlusIcon, UsersThreeIcon } from '../../components/ui/icons';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useMembership } from '../../hooks/useWorkspace';
+import { hrefs } from '../../navigation/hrefs';
+import { useTaskList, type TaskTab } from './useTaskList';
+
+const openNewTask = () => router.navigate(hrefs.newTask());
+
+export function TasksScreen() {
+  const { t } = useTranslation(['tasks', 'common']);
+  const { isManager } = useMembership();
+  const { tasks, tab, setTab, scope, setScope } = useTaskList();
+  const isTeamShown = scope === 'everyone';
+  return (
+    <TabScreen>
+      <ListContent
+        result={tasks}
+        renderItem={task => <TaskRow task={task} person={task.person} />}
+        header={
+          <>
+            <Heading title={t('common:navigation.tasks')}>
+              <Chip selected icon={PlusIcon} label={t('new')} onPress={openNewTask} />
+            </Heading>
+            <SegmentedControl<TaskTab>
+              label={t('tabs.label')}
+              options={[
+                { value: 'open', label: t(isTeamShown ? 'tabs.open' : 'tabs.mine') },
+                { value: 'overdue', label: t('tabs.overdue') },
+                { value: 'done', label: t('tabs.done') },
+              ]}
+              value={tab}
+              onChange={setTab}
+            />
+            {isManager && (
+              <Flex row>
+                <Chip
+                  role="checkbox"
+                  icon={UsersThreeIcon}
+                  label={t('showTeam')}
+                  selected={isTeamShown}
+                  onPress={() => setScope(isTeamShown ? 'mine' : 'everyone')}
+                />
+              </Flex>
+            )}
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon={ListChecksIcon}
+            title={t(`empty.${tab}.title`)}
+            message={t(`empty.${tab}.message`)}
+          >
+            <Button label={t('add')} icon={PlusIcon} onPress={openNewTask} />
+          </EmptyState>
+        }
+      />
+    </TabScreen>
+  );
+}
