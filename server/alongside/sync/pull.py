@@ -1,6 +1,8 @@
 """Reads one page of changes. PostgreSQL builds the JSON, which Python passes on unparsed."""
 
 import json
+from collections import defaultdict
+from collections.abc import Iterator, Mapping
 from functools import cache
 from typing import Any
 
@@ -18,6 +20,7 @@ from sqlalchemy import (
     exists,
     false,
     func,
+    literal,
     literal_column,
     or_,
     select,
@@ -30,11 +33,15 @@ from alongside.clock import format_time, get_current_time
 from alongside.models import Removal
 from alongside.sync.cursor import decode_cursor, encode_cursor
 from alongside.sync.rows import ROW_TYPES, PersonRow, Row, TaskRow
-from alongside.sync.scope import ActorParameters, build_scope_condition
+from alongside.sync.scope import SCOPED_MODELS, ActorParameters, build_scope_condition
 from alongside.sync.statements import get_table
 
 PAGE_SIZE = 5000
 
+#: Past this many changes in the church, a volunteer's rows are found through their people.
+MAX_VOLUNTEER_SCAN_VERSIONS = 1000
+
+_REMOVALS_KEY = "removals"
 _ISO_TIME_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
 _CHURCH_ID = bindparam("church_id", type_=Uuid)
 _MEMBER_ID = bindparam("member_id", type_=Uuid)
@@ -54,67 +61,90 @@ def pull_changes(session: Session, caller: Caller, cursor: str | None) -> str:
         "start_version": start_version,
     }
 
-    if end_version - start_version > PAGE_SIZE:
-        statement = _build_page_end_statement(caller.is_manager, PAGE_SIZE)
+    version_count = end_version - start_version
+    use_version_index = caller.is_manager or version_count <= MAX_VOLUNTEER_SCAN_VERSIONS
+
+    if version_count > PAGE_SIZE:
+        statement = _build_page_end_statement(caller.is_manager, use_version_index, PAGE_SIZE)
         page_end = session.scalar(statement, parameters | {"end_version": end_version})
         end_version = page_end or end_version
 
-    arrays: list[str | None] = [None] * (len(ROW_TYPES) + 1)
+    rows_by_key: dict[str, list[str]] = defaultdict(list)
     if end_version > start_version:
-        statement = _build_page_statement(caller.is_manager)
-        arrays = list(session.execute(statement, parameters | {"end_version": end_version}).one())
+        statement = _build_page_statement(caller.is_manager, use_version_index)
+        result = session.connection().execute(statement, parameters | {"end_version": end_version})
+        for key, row_json in result.all():
+            rows_by_key[key].append(row_json)
 
-    *table_arrays, removals = (array or "[]" for array in arrays)
-    table_names = (row_type.table_name for row_type in ROW_TYPES)
-    return _join_json_object(
-        changes=_join_json_object(**dict(zip(table_names, table_arrays, strict=True))),
-        removals=removals,
-        cursor=json.dumps(encode_cursor(caller, end_version)),
-        hasMore=json.dumps(end_version < caller.last_version),
-        resetRequired=json.dumps(cursor_version is None),
-        progress=json.dumps(end_version / caller.last_version),
-        serverTime=json.dumps(format_time(get_current_time())),
-    )
-
-
-def _join_json_object(**encoded_values: str) -> str:
-    return "{" + ",".join(f'"{key}":{value}' for key, value in encoded_values.items()) + "}"
+    metadata = {
+        "cursor": encode_cursor(caller, end_version),
+        "hasMore": end_version < caller.last_version,
+        "resetRequired": cursor_version is None,
+        "progress": end_version / caller.last_version,
+        "serverTime": format_time(get_current_time()),
+    }
+    return _encode_page(rows_by_key, metadata)
 
 
-@cache
-def _build_page_statement(is_manager: bool) -> Executable:
-    """Select one JSON array per table, then the removals. One statement reads one snapshot."""
-    subqueries = (query.subquery() for query, _ in _build_change_queries(is_manager))
-    *table_arrays, removals = (
-        select(func.json_agg(subquery.table_valued())).scalar_subquery() for subquery in subqueries
-    )
-    return select(*(array.cast(Text) for array in [*table_arrays, func.json_strip_nulls(removals)]))
+def _encode_page(rows_by_key: dict[str, list[str]], metadata: Mapping[str, object]) -> str:
+    def encode_array(key: str) -> str:
+        rows_json = ",".join(rows_by_key.get(key, []))
+        return f'"{key}":[{rows_json}]'
+
+    changes = ",".join(encode_array(row_type.table_name) for row_type in ROW_TYPES)
+    properties = ",".join(f'"{key}":{json.dumps(value)}' for key, value in metadata.items())
+    return f'{{"changes":{{{changes}}},{encode_array(_REMOVALS_KEY)},{properties}}}'
 
 
 @cache
-def _build_page_end_statement(is_manager: bool, page_size: int) -> Executable:
+def _build_page_statement(is_manager: bool, use_version_index: bool) -> Executable:
+    """Select the array key and the JSON of every row. One statement reads one snapshot."""
+    return union_all(
+        *(
+            select(literal(key), _encode_row(query, omit_nulls=key == _REMOVALS_KEY))
+            for key, query, _ in _build_change_queries(is_manager, use_version_index)
+        )
+    )
+
+
+@cache
+def _build_page_end_statement(
+    is_manager: bool, use_version_index: bool, page_size: int
+) -> Executable:
     """Select the version of the last row of a full page, or nothing if the page is not full."""
     versions = union_all(
         *(
-            query.with_only_columns(version).order_by(version).limit(page_size)
-            for query, version in _build_change_queries(is_manager)
+            query.with_only_columns(version.label("row_version")).order_by(version).limit(page_size)
+            for _, query, version in _build_change_queries(is_manager, use_version_index)
         )
     )
     return versions.order_by("row_version").offset(page_size - 1).limit(1)
 
 
-def _build_change_queries(is_manager: bool) -> list[tuple[Select[*tuple[Any, ...]], Any]]:
-    """Return the query and the version column of each table, and then of the removals."""
+def _build_change_queries(
+    is_manager: bool, use_version_index: bool
+) -> Iterator[tuple[str, Select[*tuple[Any, ...]], ColumnElement[int]]]:
+    """Yield the array key, query and version expression of each table and of the removals."""
     actor = ActorParameters(church_id=_CHURCH_ID, member_id=_MEMBER_ID, is_manager=is_manager)
-    queries: list[tuple[Select[*tuple[Any, ...]], Any]] = [
-        (_select_wire_rows(row_type, actor), get_table(row_type).c.row_version)
+    queries = [
+        (row_type.table_name, row_type.model, _select_wire_rows(row_type, actor))
         for row_type in ROW_TYPES
     ]
-    queries.append((_select_removals(actor), Removal.row_version))
-    return [
-        (query.where(version > _START_VERSION, version <= _END_VERSION), version)
-        for query, version in queries
-    ]
+    queries.append((_REMOVALS_KEY, Removal, _select_removals(actor)))
+    for key, model, query in queries:
+        version: ColumnElement[int] = model.__table__.c.row_version
+        if not use_version_index:
+            # No index supports an expression.
+            version += literal_column("0")
+        elif not is_manager and issubclass(model, SCOPED_MODELS):
+            # The index needs the church, in a form that a volunteer's scope condition avoids.
+            query = query.where(model.church_id == _CHURCH_ID)
+        yield key, query.where(version > _START_VERSION, version <= _END_VERSION), version
+
+
+def _encode_row(query: Select[*tuple[Any, ...]], *, omit_nulls: bool) -> ColumnElement[str]:
+    row_json = func.row_to_json(query.subquery().table_valued())
+    return (func.json_strip_nulls(row_json) if omit_nulls else row_json).cast(Text)
 
 
 def _select_wire_rows(row_type: type[Row], actor: ActorParameters) -> Select[*tuple[Any, ...]]:

@@ -18,6 +18,9 @@ from alongside.sync.writer import ChurchWriter
 
 EntityT = TypeVar("EntityT", bound=Entity)
 
+#: The models of which a volunteer sees only some of the church's rows.
+SCOPED_MODELS = (Person, PersonEntity, Task)
+
 
 @dataclass(frozen=True)
 class ActorParameters:
@@ -39,6 +42,10 @@ def build_scope_condition(
         return Church.id == actor.church_id
 
     in_church = model.church_id == actor.church_id
+    if not actor.is_manager and issubclass(model, SCOPED_MODELS):
+        # No index supports this form, so PostgreSQL starts from the volunteer's own people.
+        in_church = model.church_id.is_not_distinct_from(actor.church_id)
+
     if model is Person:
         if actor.is_manager:
             return and_(in_church, ~Person.deleted)

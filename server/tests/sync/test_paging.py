@@ -37,7 +37,11 @@ def test_leader_pages_hold_every_row_once(leader):
     assert list_pulled_ids(pull_pages(leader), rows) == sorted(row["id"] for row in rows.values())
 
 
-def test_volunteer_pages_hold_each_of_their_rows_once_and_no_other(leader, volunteer):
+@pytest.mark.parametrize("max_scan_versions", [0, 1000], ids=["by person", "by version"])
+def test_volunteer_pages_hold_each_of_their_rows_once_and_no_other(
+    monkeypatch, leader, volunteer, max_scan_versions
+):
+    monkeypatch.setattr(pull, "MAX_VOLUNTEER_SCAN_VERSIONS", max_scan_versions)
     create_linked_rows(leader)
     rows = create_linked_rows(leader, assigneeId=volunteer.id)
     task_id = volunteer.create_row("tasks", title="Buy coffee")
