@@ -20,7 +20,7 @@ class ReferenceResolver:
 
     def __init__(self, session: Session, actor: Actor) -> None:
         # The same few names recur on every row.
-        self._normalize_name = lru_cache(normalize_search_text)
+        self._build_classification_key = lru_cache(_build_classification_key)
         self._member_ids = _load_member_ids(session, actor)
         self._steps = _load_steps(session, actor)
         self._classification_ids = {
@@ -31,7 +31,7 @@ class ReferenceResolver:
         self.new_classifications: dict[type[ClassificationRow], dict[UUID, str]] = {}
 
     def find_member_id(self, name_or_email: str) -> UUID | None:
-        return self._member_ids.get(self._normalize_name(name_or_email))
+        return self._member_ids.get(normalize_search_text(name_or_email))
 
     def find_step(self, pipeline_and_step: str) -> Step | None:
         return self._steps.get(_build_step_key(pipeline_and_step))
@@ -41,7 +41,7 @@ class ReferenceResolver:
         if not name:
             return None
         ids_by_key = self._classification_ids[row_type]
-        key = self._normalize_name(name)
+        key = self._build_classification_key(name)
         if key not in ids_by_key:
             ids_by_key[key] = uuid4()
             self.new_classifications.setdefault(row_type, {})[ids_by_key[key]] = name
@@ -76,10 +76,14 @@ def _build_step_key(pipeline_and_step: str) -> str:
     return ":".join(normalize_search_text(part) for part in pipeline_and_step.split(":"))
 
 
+def _build_classification_key(name: str) -> str:
+    return normalize_search_text(name).rstrip(".")
+
+
 def _load_classification_ids(
     session: Session, actor: Actor, row_type: type[ClassificationRow]
 ) -> dict[str, UUID]:
     rows = map(row_type.from_model, session.scalars(select_visible(row_type.model, actor)))
     # Archived rows come first, so that a current row with the same name replaces them.
     ordered_rows = sorted(rows, key=lambda row: not row.archived)
-    return {normalize_search_text(row.name): row.id for row in ordered_rows}
+    return {_build_classification_key(row.name): row.id for row in ordered_rows}

@@ -139,7 +139,7 @@ def test_old_export_does_not_bring_back_an_erased_person(import_csv, leader):
 def test_classifications_are_matched_by_name_or_created_once(import_csv, leader):
     visitor_id = leader.create_row("categories", name="Visitor")
 
-    import_csv("Name,Categories\nAnna,VISITOR; Youth\nBen,youth")
+    import_csv("Name,Categories\nAnna,VISITOR; Youth\nBen,youth.")
 
     [_, youth] = leader.list_rows("categories")
     assert list_values(leader, "people", "categoryIds") == [
