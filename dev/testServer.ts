@@ -21,19 +21,40 @@ export interface Login {
   tokens: Tokens;
 }
 
+export interface ServerProcess extends TestServer {
+  /** Resolves with the signal that ended the process, or with null after a normal exit. */
+  exitSignal: Promise<string | null>;
+  stop: () => Promise<void>;
+}
+
 /** Starts the server for this process and its workers, and returns the function that stops it. */
 export async function startTestServer(): Promise<() => Promise<void>> {
   loadEnvironmentFile();
-  const child = spawn(getPythonPath(), ['-m', 'dev.throwaway_server'], {
+  const { url, databaseUrl, mediaDirectory, stop } = await startServerProcess([]);
+  process.env.TEST_SERVER = JSON.stringify({ url, databaseUrl, mediaDirectory });
+  return stop;
+}
+
+/** Starts another process on the test server's database and media directory, with its own port. */
+export function startServerWorker(): Promise<ServerProcess> {
+  const { databaseUrl, mediaDirectory } = getTestServer();
+  return startServerProcess([databaseUrl, mediaDirectory]);
+}
+
+async function startServerProcess(serverArguments: string[]): Promise<ServerProcess> {
+  const child = spawn(getPythonPath(), ['-m', 'dev.throwaway_server', ...serverArguments], {
     cwd: SERVER_DIRECTORY,
     stdio: ['pipe', 'pipe', 'inherit'],
   });
-  const exit = once(child, 'exit');
+  const exitSignal = once(child, 'exit').then(() => child.signalCode);
   for await (const line of createInterface(child.stdout)) {
-    process.env.TEST_SERVER = line;
-    return async () => {
-      child.stdin.end();
-      await exit;
+    return {
+      ...(JSON.parse(line) as TestServer),
+      exitSignal,
+      async stop() {
+        child.stdin.end();
+        await exitSignal;
+      },
     };
   }
   throw new Error('the test server did not start; check that DATABASE_URL reaches PostgreSQL');

@@ -2,17 +2,33 @@ import { getTestServer, type Login } from '../../dev/testServer';
 import { nativeTransport } from '../../src/adapters/native/transport';
 import { TestDevice, type TestDeviceOptions } from '../../src/test/TestDevice';
 
-/** Returns a device that has signed in to the real server as `login`, and has synced once. */
-export async function signInDevice(
-  login: Login,
-  options?: Partial<TestDeviceOptions>,
-): Promise<TestDevice> {
-  const device = new TestDevice({
+type Options = Partial<TestDeviceOptions>;
+
+/** Returns a signed-out device that uses the real server. */
+export function createDevice(options?: Options): TestDevice {
+  return new TestDevice({
     transport: nativeTransport,
     apiBaseUrl: getTestServer().url,
     ...options,
   });
-  await device.sessionService.signIn(login.email, login.password);
+}
+
+/** Returns a device that has signed in as `login`, with a session of its own, and has synced once. */
+export async function signInDevice(login: Login, options?: Options): Promise<TestDevice> {
+  const device = createDevice(options);
+  await signInAndSynchronize(device, login);
+  return device;
+}
+
+/** Like `signInDevice`, but shares the session of `login.tokens`, which avoids a password hash. */
+export async function startDevice(login: Login, options?: Options): Promise<TestDevice> {
+  const device = createDevice(options);
+  await device.sessionService.startSession(login.tokens);
   await device.synchronize();
   return device;
+}
+
+export async function signInAndSynchronize(device: TestDevice, login: Login): Promise<void> {
+  await device.sessionService.signIn(login.email, login.password);
+  await device.synchronize();
 }

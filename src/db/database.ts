@@ -38,8 +38,13 @@ export class LocalDatabase {
 
   static async open(sqlite: Sqlite, fileName: string): Promise<LocalDatabase> {
     const connection = await sqlite.openDatabase(fileName);
-    await connection.execute(CONNECTION_PRAGMAS);
-    await applyMigrations(connection);
+    try {
+      await connection.execute(CONNECTION_PRAGMAS);
+      await applyMigrations(connection);
+    } catch (error) {
+      await connection.close();
+      throw error;
+    }
     return new LocalDatabase(connection);
   }
 

@@ -44,11 +44,12 @@ export async function rejectPendingMutations(db: Db, errorCode: string): Promise
   await db.update(outbox).set({ status: 'rejected', errorCode }).where(isPending);
 }
 
-export async function requeueRejectedActions(db: Db, actionIds: string[]): Promise<void> {
+/** Makes the rejected mutations of `actionIds`, or of every action, pending again. */
+export async function requeueRejectedActions(db: Db, actionIds?: string[]): Promise<void> {
   await db
     .update(outbox)
     .set({ status: 'pending', errorCode: null })
-    .where(and(isRejected, inArray(outbox.actionId, actionIds)));
+    .where(and(isRejected, actionIds && inArray(outbox.actionId, actionIds)));
 }
 
 export async function deleteRejectedAction(db: Db, actionId: string): Promise<void> {

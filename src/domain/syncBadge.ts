@@ -1,5 +1,12 @@
 export type Connection = 'unknown' | 'online' | 'offline' | 'failing';
 
+export interface SyncAttempt {
+  /** The outcome of the last sync attempt. */
+  connection: Connection;
+  /** From 0 to 1 while a pull of several pages is incomplete, and otherwise null. */
+  progress: number | null;
+}
+
 export interface SyncSummary {
   pendingCount: number;
   rejectedCount: number;
@@ -13,7 +20,7 @@ export interface SyncBadgePart {
 
 /** Returns what the badge says. It says "synced" only when that is known to be true. */
 export function getSyncBadgeParts(
-  connection: Connection,
+  { connection, progress }: SyncAttempt,
   summary: SyncSummary | undefined,
 ): [SyncBadgePart, ...SyncBadgePart[]] {
   const parts: SyncBadgePart[] = [];
@@ -23,5 +30,6 @@ export function getSyncBadgeParts(
 
   const [firstPart, ...otherParts] = parts;
   if (firstPart) return [firstPart, ...otherParts];
-  return [{ status: connection === 'online' && summary?.lastSyncedAt ? 'synced' : 'syncing' }];
+  const isSynced = connection === 'online' && progress === null && summary?.lastSyncedAt;
+  return [{ status: isSynced ? 'synced' : 'syncing' }];
 }

@@ -1,12 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Connection } from '../domain/syncBadge';
+import type { SyncAttempt } from '../domain/syncBadge';
 
-export interface SyncStatus {
-  /** The outcome of the last sync attempt. */
-  connection: Connection;
+export interface SyncStatus extends SyncAttempt {
   isSyncing: boolean;
-  /** From 0 to 1 while a pull of several pages is incomplete, and otherwise null. */
-  progress: number | null;
 }
 
 export type SyncStore = StoreApi<SyncStatus>;

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters';
@@ -65,6 +65,14 @@ export class TestDevice {
 
   listOutbox(): Promise<OutboxEntry[]> {
     return this.workspace.database.read(db => db.select().from(outbox).orderBy(outbox.sequence));
+  }
+
+  /** Returns the names of the database files, logs included, whose bytes contain `text`. */
+  listFilesContaining(text: string): string[] {
+    const { directory } = this.adapters.sqlite;
+    return readdirSync(directory).filter(name =>
+      readFileSync(path.join(directory, name)).includes(text),
+    );
   }
 
   async dispose(): Promise<void> {

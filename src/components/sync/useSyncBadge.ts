@@ -31,7 +31,7 @@ export function useSyncBadge(): Appearance & { status: SyncBadgePart['status']; 
   const { t } = useTranslation('sync');
   const summary = useLocalQuery(syncSummaryQuery);
   const parts = getSyncBadgeParts(
-    useSyncStatus('connection'),
+    { connection: useSyncStatus('connection'), progress: useSyncStatus('progress') },
     summary.isError ? undefined : summary.data,
   );
   const label = parts.map(({ status, count = 0 }) => t(`badge.${status}`, { count })).join(' · ');

@@ -1,5 +1,6 @@
 import { eq, ne } from 'drizzle-orm';
 import type { SyncSummary } from '../../domain/syncBadge';
+import type { Db } from '../database';
 import type { OutboxEntry } from '../outbox';
 import { mediaFiles, outbox, syncState } from '../schema';
 import { getSyncState } from '../syncState';
@@ -28,3 +29,8 @@ export const syncSummaryQuery = defineQuery(
     };
   },
 );
+
+export async function hasUnsentChanges(db: Db): Promise<boolean> {
+  const { pendingCount, rejectedCount } = await syncSummaryQuery.run(db, undefined);
+  return pendingCount + rejectedCount > 0;
+}

@@ -11,6 +11,10 @@ const ACCESS_LOSS_BY_CODE: Partial<Record<string, AccessLoss>> = {
   no_membership: 'noMembership',
 };
 
+export function findAccessLoss(error: unknown): AccessLoss | null {
+  return error instanceof ApiError ? (ACCESS_LOSS_BY_CODE[error.code] ?? null) : null;
+}
+
 interface AuthorizedClientOptions {
   http: HttpClient;
   tokens: Tokens;
@@ -51,7 +55,7 @@ export class AuthorizedClient {
         return operation(this.currentTokens.accessToken);
       });
     } catch (error) {
-      const loss = error instanceof ApiError ? ACCESS_LOSS_BY_CODE[error.code] : undefined;
+      const loss = findAccessLoss(error);
       if (loss) this.options.onAccessLoss(loss);
       throw error;
     }

@@ -1,16 +1,25 @@
 import { Mutex } from 'async-mutex';
 import type { Adapters } from '../../adapters';
 import { LocalDatabase } from '../../db/database';
-import { syncSummaryQuery } from '../../db/queries/sync';
+import { hasUnsentChanges } from '../../db/queries/sync';
 import { initializeSyncState, storedMembership } from '../../db/syncState';
 import { pickMemberDetails, type Membership } from '../../domain/membership';
 import { createSessionStore } from '../../stores/sessionStore';
+import type { Unsubscribe } from '../../utils/emitter';
 import { logError } from '../../utils/logError';
-import { AuthorizedClient, type AccessLoss } from '../api/authorizedClient';
+import { AuthorizedClient, findAccessLoss, type AccessLoss } from '../api/authorizedClient';
 import { HttpClient } from '../api/httpClient';
 import type { Tokens } from '../api/types';
 import { startSyncScheduler } from '../sync/syncScheduler';
 import { Workspace, type SyncScheduler } from '../workspace';
+import {
+  deleteEndedSession,
+  fetchAccessLoss,
+  findEndedSession,
+  listEndedSessions,
+  saveEndedSession,
+  type EndedSession,
+} from './endedSessions';
 import { deleteSession, loadSession, saveSession, type StoredSession } from './storedSession';
 
 export function getDatabaseFileName(memberId: string): string {
@@ -23,6 +32,7 @@ export class SessionService {
   readonly http: HttpClient;
   /** Held by every change of session, so that no two interleave. */
   private readonly mutex = new Mutex();
+  private stopForegroundChecks: Unsubscribe | undefined;
 
   constructor(
     readonly adapters: Adapters,
@@ -32,9 +42,12 @@ export class SessionService {
     this.http = new HttpClient(apiBaseUrl, adapters);
   }
 
-  /** Opens the stored session, if there is one, without using the network. */
-  restoreSession(): Promise<void> {
-    return this.mutex.runExclusive(async () => {
+  /** Opens the stored session, if there is one, without waiting for the network. */
+  async restoreSession(): Promise<void> {
+    this.stopForegroundChecks ??= this.adapters.appState.subscribe(status => {
+      if (status === 'active') void this.checkEndedSessions();
+    });
+    await this.mutex.runExclusive(async () => {
       if (this.findWorkspace()) return;
       try {
         await this.openStoredSession();
@@ -43,13 +56,18 @@ export class SessionService {
         this.store.setState({ status: 'unreadable' }, true);
       }
     });
+    void this.checkEndedSessions();
   }
 
   async signIn(email: string, password: string): Promise<void> {
     const body = { email, password, deviceName: this.adapters.device.getName() };
-    await this.startSession(
-      await this.http.request(client => client.POST('/auth/sign-in', { body })),
-    );
+    const tokens = await this.http.request(client => client.POST('/auth/sign-in', { body }));
+    try {
+      await this.startSession(tokens);
+    } catch (error) {
+      if (findAccessLoss(error) === 'noMembership') await this.clearFormerMemberships(email);
+      throw error;
+    }
   }
 
   /** Loads the membership that `tokens` belong to, and opens that member's database. */
@@ -65,10 +83,20 @@ export class SessionService {
         memberId: member.id,
         churchName: church.name,
       };
+      const { secureStore } = this.adapters;
+      const replacedSession = await findEndedSession(secureStore, member.id);
       const database = await this.openDatabase(member.id);
-      await database.write(db => initializeSyncState(db, membership));
-      await saveSession(this.adapters.secureStore, session);
+      try {
+        await database.write(db => initializeSyncState(db, membership));
+        await saveSession(secureStore, session);
+        await deleteEndedSession(secureStore, member.id);
+      } catch (error) {
+        await database.close();
+        throw error;
+      }
       this.startWorkspace(session, database, membership);
+      // The server would otherwise list this device once for each of its sessions.
+      if (replacedSession) this.sendSignOut(replacedSession.tokens);
     });
   }
 
@@ -77,14 +105,17 @@ export class SessionService {
     return this.mutex.runExclusive(async () => {
       const workspace = this.findWorkspace();
       if (!workspace) return 'signedOut';
-      const summary = await workspace.database.runQuery(syncSummaryQuery, undefined);
-      if (summary.pendingCount + summary.rejectedCount > 0) return 'blocked';
+      if (await workspace.database.read(hasUnsentChanges)) return 'blocked';
 
       await this.endSession(workspace, { shouldClearData: true });
-      await this.adapters.sqlite.deleteDatabase(getDatabaseFileName(workspace.memberId));
-      // Offline, the session stays on the server until it expires; its tokens no longer exist.
-      const body = { refreshToken: workspace.api.tokens.refreshToken };
-      this.http.request(client => client.POST('/auth/sign-out', { body })).catch(() => undefined);
+      this.sendSignOut(workspace.api.tokens);
+      // A save can commit between the first check and the closing of the database.
+      const database = await this.openDatabase(workspace.memberId);
+      if (await database.read(hasUnsentChanges).finally(() => database.close())) {
+        this.store.setState({ status: 'signedOut', reason: 'expired' }, true);
+      } else {
+        await this.adapters.sqlite.deleteDatabase(getDatabaseFileName(workspace.memberId));
+      }
       return 'signedOut';
     });
   }
@@ -99,12 +130,25 @@ export class SessionService {
 
   /** Stops all work and closes the database. The session stays stored. */
   close(): Promise<void> {
+    this.stopForegroundChecks?.();
     return this.mutex.runExclusive(async () => {
       const workspace = this.findWorkspace();
       this.store.setState({ status: 'loading' }, true);
       await workspace?.stop();
       await workspace?.database.close();
     });
+  }
+
+  /** Clears the data of each ended session that the server has since revoked or deactivated. */
+  async checkEndedSessions(): Promise<void> {
+    try {
+      for (const session of await listEndedSessions(this.adapters.secureStore)) {
+        const loss = await fetchAccessLoss(this.http, session);
+        if (loss && loss !== 'expired') await this.clearEndedSession(session, loss);
+      }
+    } catch (error) {
+      logError('Checking the ended sessions', error);
+    }
   }
 
   /** Resolves once no change of session is in progress. */
@@ -120,6 +164,8 @@ export class SessionService {
   private async openStoredSession(): Promise<void> {
     const session = await loadSession(this.adapters.secureStore);
     if (session) {
+      // The app can have been killed in `endSession`, between saving one and deleting the other.
+      await deleteEndedSession(this.adapters.secureStore, session.memberId);
       const database = await this.openDatabase(session.memberId);
       const membership = await database.read(storedMembership.get);
       if (membership) return this.startWorkspace(session, database, membership);
@@ -180,10 +226,53 @@ export class SessionService {
     this.store.setState({ status: 'signedOut', reason }, true);
     try {
       // The tokens are deleted last: if the app is killed before that, it repeats these steps.
-      if (shouldClearData) await workspace.clearChurchData();
+      await (shouldClearData ? workspace.clearChurchData() : this.retainSession(workspace));
       await deleteSession(this.adapters.secureStore);
     } finally {
       await workspace.database.close();
     }
+  }
+
+  private async retainSession({ memberId, api, database }: Workspace): Promise<void> {
+    const email = (await database.read(storedMembership.get))?.email ?? '';
+    await saveEndedSession(this.adapters.secureStore, { memberId, tokens: api.tokens, email });
+  }
+
+  /** Offline, the session stays on the server until it expires; its tokens no longer exist. */
+  private sendSignOut({ refreshToken }: Tokens): void {
+    const body = { refreshToken };
+    this.http.request(client => client.POST('/auth/sign-out', { body })).catch(() => undefined);
+  }
+
+  /** Matches by `email`, because a server that was restored may not know the session's token. */
+  private async clearFormerMemberships(email: string): Promise<void> {
+    for (const session of await listEndedSessions(this.adapters.secureStore)) {
+      if (session.email === email.trim().toLowerCase())
+        await this.clearEndedSession(session, 'noMembership');
+    }
+  }
+
+  private clearEndedSession(
+    { memberId, tokens }: EndedSession,
+    loss: Exclude<AccessLoss, 'expired'>,
+  ): Promise<void> {
+    const { adapters, http } = this;
+    return this.mutex.runExclusive(async () => {
+      // The member can have signed in again while the server was being asked.
+      const storedSession = await findEndedSession(adapters.secureStore, memberId);
+      if (storedSession?.tokens.refreshToken !== tokens.refreshToken) return;
+
+      const api = new AuthorizedClient({ http, tokens, async saveTokens() {}, onAccessLoss() {} });
+      const database = await this.openDatabase(memberId);
+      const workspace = new Workspace({ memberId, adapters, api, database });
+      try {
+        await (loss === 'revoked' ? workspace.clearChurchData() : workspace.deactivateMembership());
+      } finally {
+        await database.close();
+      }
+      await deleteEndedSession(adapters.secureStore, memberId);
+      // All members share the device's reminders, so those of the current member were cancelled too.
+      await this.findWorkspace()?.services.reminders.reconcile();
+    });
   }
 }

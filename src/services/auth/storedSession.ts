@@ -8,9 +8,16 @@ export interface StoredSession {
   tokens: Tokens;
 }
 
-export async function loadSession(secureStore: SecureStore): Promise<StoredSession | null> {
-  const json = await secureStore.getItem(SESSION_KEY);
-  return json === null ? null : (JSON.parse(json) as StoredSession);
+export async function loadJson<Value>(
+  secureStore: SecureStore,
+  key: string,
+): Promise<Value | null> {
+  const json = await secureStore.getItem(key);
+  return json === null ? null : (JSON.parse(json) as Value);
+}
+
+export function loadSession(secureStore: SecureStore): Promise<StoredSession | null> {
+  return loadJson(secureStore, SESSION_KEY);
 }
 
 export function saveSession(secureStore: SecureStore, session: StoredSession): Promise<void> {

@@ -2,7 +2,7 @@ import type { Db } from '../../db/database';
 import { purgeErasedPeople } from '../../db/erasure';
 import { reapplyPendingMutations } from '../../db/outbox';
 import { deleteAllRows, deleteRows, upsertRows } from '../../db/rows';
-import { getSyncState, updateMembership, updateSyncState } from '../../db/syncState';
+import { updateMembership, updateSyncState } from '../../db/syncState';
 import { SYNCED_TABLE_NAMES, type SyncedRow, type SyncedTableName } from '../../db/tables';
 import { measureServerClock, type ServerClock } from '../../domain/clientTime';
 import { pickMemberDetails } from '../../domain/membership';
@@ -20,9 +20,9 @@ const PULL_TIMEOUT_MS = 90_000;
 /** Pulls to the end. Each page commits with its cursor, so an interrupted pull resumes. */
 export async function pullChanges(
   context: ServiceContext,
+  cursor: string | null,
   onProgress: (progress: number) => void,
 ): Promise<void> {
-  const { cursor } = await context.database.read(getSyncState);
   let page = await fetchPage(context, cursor);
   while (page.hasMore) {
     // The next page downloads while this one is stored.
@@ -65,7 +65,6 @@ async function storePage({ database, memberId }: ServiceContext, page: Page): Pr
       lastSyncedAt: page.hasMore ? undefined : page.serverTime,
     });
   });
-  if (hasRemovedContent(page)) await database.truncateLog();
 }
 
 async function applyChanges(db: Db, changes: Changes, memberId: string): Promise<void> {
@@ -94,15 +93,5 @@ async function applyRemovals(db: Db, removals: Page['removals']): Promise<void> 
   await purgeErasedPeople(
     db,
     listIds(({ table, erased }) => table === 'people' && erased === true),
-  );
-}
-
-function hasRemovedContent({ resetRequired, removals, changes }: Page): boolean {
-  const isRetracted = (row: { retractedAt: string | null }) => row.retractedAt !== null;
-  return (
-    resetRequired ||
-    removals.length > 0 ||
-    changes.notes.some(isRetracted) ||
-    changes.voiceNotes.some(isRetracted)
   );
 }

@@ -22,14 +22,15 @@ const MAX_BATCH_MUTATIONS = 500;
 const MAX_BATCH_CHARACTERS = 256_000;
 const PUSH_TIMEOUT_MS = 90_000;
 
-/** Sends the pending mutations in order, until none is left. */
-export async function pushMutations(context: ServiceContext): Promise<void> {
+/** Sends the pending mutations in order, until none is left, and returns the rejected ones. */
+export async function pushMutations(context: ServiceContext): Promise<OutboxEntry[]> {
+  const rejectedEntries: OutboxEntry[] = [];
   for (;;) {
     const entries = await context.database.read(db =>
       listPendingMutations(db, MAX_BATCH_MUTATIONS),
     );
-    if (entries.length === 0) return;
-    await pushBatch(context, limitBatchSize(entries));
+    if (entries.length === 0) return rejectedEntries;
+    rejectedEntries.push(...(await pushBatch(context, limitBatchSize(entries))));
   }
 }
 
@@ -42,7 +43,7 @@ function limitBatchSize(entries: OutboxEntry[]): OutboxEntry[] {
   return entries;
 }
 
-async function pushBatch(context: ServiceContext, entries: OutboxEntry[]): Promise<void> {
+async function pushBatch(context: ServiceContext, entries: OutboxEntry[]): Promise<OutboxEntry[]> {
   const mutations = entries.map(({ id, table, op, fields, clientTime }) => ({
     id,
     table,
@@ -68,10 +69,16 @@ async function pushBatch(context: ServiceContext, entries: OutboxEntry[]): Promi
       db,
       accepted.map(({ entry }) => entry),
     );
-    for (const { entry, result } of rejected) await rollBackMutation(db, entry, result);
-    if (rejected.length > 0) await reapplyPendingMutations(db);
     await updateSyncState(db, serverClock);
+    if (rejected.length === 0) return;
+
+    for (const { entry, result } of rejected) await rollBackMutation(db, entry, result);
+    await reapplyPendingMutations(db);
+    // A rollback reflects the member's current role, which can differ from the cursor's and change
+    // back. This cycle's pull detects that; if it fails, the next one must start from the beginning.
+    await updateSyncState(db, { cursor: null });
   });
+  return rejected.map(({ entry }) => entry);
 }
 
 async function rollBackMutation(db: Db, entry: OutboxEntry, result: MutationResult): Promise<void> {
@@ -83,7 +90,9 @@ async function rollBackMutation(db: Db, entry: OutboxEntry, result: MutationResu
 
   if (result.errorCode === 'erased') {
     await deleteMutations(db, [entry]);
-    if (entry.personId) await purgeErasedPeople(db, [entry.personId]);
+    // An edit can have moved an erased person's task to a person who was not erased.
+    const isTaskEdit = entry.table === 'tasks' && entry.op !== 'create';
+    if (entry.personId && !isTaskEdit) await purgeErasedPeople(db, [entry.personId]);
   } else {
     await rejectMutation(db, entry, result.errorCode ?? 'unknown');
   }

@@ -3,12 +3,16 @@ import { getRetryDelayMs } from './backoff';
 
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 
+type ServerMessage = { type: 'changed'; cursor: string } | { type: 'pong' };
+
 interface RealtimeOptions {
   network: Network;
   url: string;
   getAccessToken: () => string;
-  /** Called whenever the server may have changes to pull. */
-  onChange: () => void;
+  /** Called with the cursor of the church's latest change. */
+  onChange: (cursor: string) => void;
+  /** Called when the connection is established or lost, because a change can have been missed. */
+  onGap: () => void;
 }
 
 /** Keeps a WebSocket open between `connect` and `disconnect`. */
@@ -30,7 +34,7 @@ export class RealtimeConnection {
         socket.send(JSON.stringify({ type: 'ping' }));
       },
       onMessage: text => {
-        if (this.socket === socket) this.handleMessage(parseMessageType(text));
+        if (this.socket === socket) this.handleMessage(parseMessage(text));
       },
       onClose: () => {
         if (this.socket === socket) this.reconnect();
@@ -48,15 +52,15 @@ export class RealtimeConnection {
     socket?.close();
   }
 
-  private handleMessage(type: string | null): void {
-    if (type === 'changed') this.options.onChange();
-    if (type !== 'pong') return;
+  private handleMessage(message: ServerMessage | null): void {
+    if (message?.type === 'changed') this.options.onChange(message.cursor);
+    if (message?.type !== 'pong') return;
     this.isAwaitingPong = false;
     if (this.isAuthenticated) return;
     // The first pong confirms the subscription, so a pull from here on misses nothing.
     this.isAuthenticated = true;
     this.failureCount = 0;
-    this.options.onChange();
+    this.options.onGap();
   }
 
   private awaitPong(): void {
@@ -73,7 +77,7 @@ export class RealtimeConnection {
     this.failureCount += 1;
     this.setTimer(getRetryDelayMs(this.failureCount), () => this.connect());
     // A request reveals the cause: it refreshes an expired token, or reports lost access.
-    if (this.failureCount === 1) this.options.onChange();
+    if (this.failureCount === 1) this.options.onGap();
   }
 
   private setTimer(delayMs: number, callback: () => void): void {
@@ -82,9 +86,9 @@ export class RealtimeConnection {
   }
 }
 
-function parseMessageType(text: string): string | null {
+function parseMessage(text: string): ServerMessage | null {
   try {
-    return (JSON.parse(text) as { type: string }).type;
+    return JSON.parse(text) as ServerMessage;
   } catch {
     return null;
   }

@@ -1,6 +1,4 @@
-import { findNewestPendingTime } from '../../db/outbox';
 import type { Unsubscribe } from '../../utils/emitter';
-import { logError } from '../../utils/logError';
 import type { ServiceContext } from '../serviceContext';
 import { getRetryDelayMs } from './backoff';
 import { RealtimeConnection } from './realtime';
@@ -22,14 +20,15 @@ export function startSyncScheduler(context: ServiceContext, sync: SyncService): 
     network: adapters.network,
     url: `${api.baseUrl.replace(/^http/, 'ws')}/ws`,
     getAccessToken: () => api.tokens.accessToken,
-    onChange: startCycle,
+    onChange: cursor => void sync.synchronizeIfBehind(cursor),
+    onGap: startCycle,
   });
   const resumeSync = () => {
     if (adapters.appState.getStatus() !== 'background') realtime.connect();
+    // The last success no longer shows that the device is up to date.
+    if (sync.store.getState().connection === 'online')
+      sync.store.setState({ connection: 'unknown' });
     startCycle();
-  };
-  const startCycleIfPending = async () => {
-    if (await database.read(findNewestPendingTime)) startCycle();
   };
 
   const subscriptions = [
@@ -39,8 +38,7 @@ export function startSyncScheduler(context: ServiceContext, sync: SyncService): 
       timer = setTimeout(startCycle, isComplete ? POLL_INTERVAL_MS : getRetryDelayMs(failureCount));
     }),
     database.subscribe(tableNames => {
-      if (!tableNames.has('outbox')) return;
-      startCycleIfPending().catch((error: unknown) => logError('Reading the outbox', error));
+      if (tableNames.has('outbox')) void sync.synchronizeIfBehind();
     }),
     adapters.network.subscribeToConnectivity(resumeSync),
     adapters.appState.subscribe(status => {

@@ -1,6 +1,12 @@
 import { Mutex } from 'async-mutex';
 import type { Db } from '../../db/database';
-import { requeueRejectedActions } from '../../db/outbox';
+import {
+  deleteRejectedAction,
+  findNewestPendingTime,
+  requeueRejectedActions,
+} from '../../db/outbox';
+import { getSyncState } from '../../db/syncState';
+import type { Connection } from '../../domain/syncBadge';
 import { createSyncStore } from '../../stores/syncStore';
 import { createEmitter } from '../../utils/emitter';
 import { logError } from '../../utils/logError';
@@ -15,6 +21,7 @@ export class SyncService {
   readonly store = createSyncStore();
   private readonly mutex = new Mutex();
   private readonly cycleResults = createEmitter<boolean>();
+  private announcedCursor: string | undefined;
   private isStopped = false;
 
   /** Calls the listener after each cycle, with whether it completed. */
@@ -23,12 +30,30 @@ export class SyncService {
   /** Runs a cycle, and resolves with whether it completed. It never rejects. */
   readonly synchronize = createSingleFlight(() => this.runCycle(), this.mutex);
 
+  private readonly checkIfBehind = createSingleFlight(() => this.runCycleIfBehind(), this.mutex);
+
   constructor(private readonly context: ServiceContext) {}
 
-  /** Sends rejected actions again. Their rows return with the pull, once they are accepted. */
-  async retryActions(actionIds: string[]): Promise<void> {
+  /**
+   * Waits for the current cycle, and runs another only if a mutation is still pending or the device
+   * has not reached `serverCursor`. It never rejects.
+   */
+  synchronizeIfBehind(serverCursor?: string): Promise<void> {
+    this.announcedCursor = serverCursor ?? this.announcedCursor;
+    return this.checkIfBehind().catch((error: unknown) =>
+      logError('Reading the sync state', error),
+    );
+  }
+
+  /** Sends rejected actions again, by default all. Their rows return with the pull if accepted. */
+  async retryActions(actionIds?: string[]): Promise<void> {
     await this.writeBetweenCycles(db => requeueRejectedActions(db, actionIds));
-    await this.synchronize();
+    await this.synchronizeIfBehind();
+  }
+
+  async discardAction(actionId: string): Promise<void> {
+    await this.context.database.write(db => deleteRejectedAction(db, actionId));
+    await this.context.database.truncateLog();
   }
 
   /** Runs a transaction that must not overlap a push or a pull. */
@@ -38,25 +63,52 @@ export class SyncService {
 
   async stop(): Promise<void> {
     this.isStopped = true;
-    await this.mutex.waitForUnlock();
+    await this.mutex.runExclusive(() => undefined);
+  }
+
+  private async runCycleIfBehind(): Promise<void> {
+    if (this.isStopped) return;
+    const { announcedCursor } = this;
+    this.announcedCursor = undefined;
+    const isBehind = await this.context.database.read(async db => {
+      if (await findNewestPendingTime(db)) return true;
+      return announcedCursor !== undefined && announcedCursor !== (await getSyncState(db)).cursor;
+    });
+    if (isBehind) await this.runCycle();
   }
 
   private async runCycle(): Promise<boolean> {
     if (this.isStopped) return false;
     this.store.setState({ isSyncing: true });
+    const connection = await this.pushAndPull().then((): Connection => 'online', classifyFailure);
+    this.store.setState({ isSyncing: false, connection });
+    this.cycleResults.emit(connection === 'online');
+    return connection === 'online';
+  }
+
+  private async pushAndPull(): Promise<void> {
+    const { database } = this.context;
+    // Read before the push, which clears the stored cursor when it rolls a mutation back.
+    const { cursor } = await database.read(getSyncState);
     try {
-      await pushMutations(this.context);
-      await pullChanges(this.context, progress =>
+      const rejectedEntries = await pushMutations(this.context);
+      // A rollback restores a deleted person, but not the rows that were deleted with them.
+      const isMissingRows = rejectedEntries.some(
+        ({ table, op }) => table === 'people' && op === 'delete',
+      );
+      await pullChanges(this.context, isMissingRows ? null : cursor, progress =>
         this.store.setState({ connection: 'online', progress }),
       );
-      this.store.setState({ isSyncing: false, connection: 'online', progress: null });
-    } catch (error) {
-      const isOffline = error instanceof NetworkError;
-      if (!isOffline && !(error instanceof ApiError)) logError('Sync', error);
-      this.store.setState({ isSyncing: false, connection: isOffline ? 'offline' : 'failing' });
+      this.store.setState({ progress: null });
+    } finally {
+      // Either step can have deleted the rows of a removal, a retraction or an erasure.
+      await database.truncateLog();
     }
-    const isComplete = this.store.getState().connection === 'online';
-    this.cycleResults.emit(isComplete);
-    return isComplete;
   }
+}
+
+function classifyFailure(error: unknown): Connection {
+  if (error instanceof NetworkError) return 'offline';
+  if (!(error instanceof ApiError)) logError('Sync', error);
+  return 'failing';
 }
