@@ -1,0 +1,1 @@
+export { PipelinesScreen as default } from '../../../screens/pipelines/PipelinesScreen';
