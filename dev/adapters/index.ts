@@ -3,9 +3,12 @@ import type { Device } from '../../src/adapters/device';
 import type { Transport } from '../../src/adapters/network';
 import type { Sqlite } from '../../src/adapters/sqlite';
 import { createFakeAppState } from './appState';
+import { createFakeAudio } from './audio';
 import { createFakeCalendar } from './calendar';
 import { createFakeClock } from './clock';
 import { createFakeContacts } from './contacts';
+import { createFakeFiles } from './files';
+import { createFakeImages } from './images';
 import { createFakeLinks } from './links';
 import { createFakeLocalAuthentication } from './localAuthentication';
 import { createFakeNetwork } from './network';
@@ -29,6 +32,8 @@ export function createFakeAdapters<SqliteAdapter extends Sqlite>({
 }: FakeAdapterOptions<SqliteAdapter>) {
   const clock = createFakeClock();
   const permissions = createFakePermissions(storage);
+  const network = createFakeNetwork(transport, storage);
+  const files = createFakeFiles(network, storage);
   const device: Device = {
     generateId: () => crypto.randomUUID(),
     getName: () => 'Test phone',
@@ -37,13 +42,16 @@ export function createFakeAdapters<SqliteAdapter extends Sqlite>({
   };
   return {
     appState: createFakeAppState(),
+    audio: createFakeAudio(clock, files, permissions),
     calendar: createFakeCalendar(permissions),
     clock,
     contacts: createFakeContacts(permissions),
     device,
+    files,
+    images: createFakeImages(),
     links: createFakeLinks(),
     localAuthentication: createFakeLocalAuthentication(),
-    network: createFakeNetwork(transport, storage),
+    network,
     notifications: createFakeNotifications(clock),
     permissions,
     secureStore: createFakeSecureStore(storage),

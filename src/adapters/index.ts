@@ -1,10 +1,14 @@
 import type { ComponentType } from 'react';
 import type { AppState } from './appState';
+import type { Audio } from './audio';
 import type { Calendar } from './calendar';
+import type { CameraProps } from './camera';
 import type { Clock } from './clock';
 import type { Contacts } from './contacts';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { Device } from './device';
+import type { Files } from './files';
+import type { Images } from './images';
 import type { Links } from './links';
 import type { LocalAuthentication } from './localAuthentication';
 import type { Network } from './network';
@@ -17,10 +21,13 @@ import type { Sqlite } from './sqlite';
 /** The device's capabilities. They involve no React, so services also run on them under Node. */
 export interface Adapters {
   appState: AppState;
+  audio: Audio;
   calendar: Calendar;
   clock: Clock;
   contacts: Contacts;
   device: Device;
+  files: Files;
+  images: Images;
   links: Links;
   localAuthentication: LocalAuthentication;
   network: Network;
@@ -33,6 +40,7 @@ export interface Adapters {
 
 /** The capabilities that are React components or hooks. */
 export interface ViewAdapters {
+  Camera: ComponentType<CameraProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 

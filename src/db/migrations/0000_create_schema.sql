@@ -9,15 +9,21 @@ CREATE TABLE `mediaFiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
 	`personId` text NOT NULL,
+	`subject` text DEFAULT '' NOT NULL,
 	`actionId` text,
+	`createdAt` text DEFAULT '' NOT NULL,
 	`fileName` text NOT NULL,
+	`draft` text,
 	`mediaKey` text,
 	`uploadState` text NOT NULL,
-	`attemptCount` integer NOT NULL,
+	`attemptCount` integer DEFAULT 0 NOT NULL,
 	`nextAttemptAt` text,
 	`errorCode` text
 );
 --> statement-breakpoint
+CREATE INDEX `mediaFiles_actionId` ON `mediaFiles` (`actionId`);--> statement-breakpoint
+CREATE INDEX `mediaFiles_mediaKey` ON `mediaFiles` (`mediaKey`);--> statement-breakpoint
+CREATE INDEX `mediaFiles_notUploaded` ON `mediaFiles` (`actionId`) WHERE "uploadState" <> 'uploaded';--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

@@ -1,4 +1,5 @@
 /** The tables that stay on this device. A pull or a reset never replaces them. */
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { MutationFields, WritableTableName } from '../tables';
 
@@ -22,22 +23,47 @@ export const outbox = sqliteTable(
   table => [index('outbox_status').on(table.status)],
 );
 
+/** A recording that has no voice note yet. */
+export interface RecordingDraft {
+  /** Where the system's recorder writes the file. It moves to the media directory once stopped. */
+  recorderPath: string;
+  durationMs: number;
+  caption: string;
+}
+
 /** The photo and voice files on this device, and the state of their upload. */
-export const mediaFiles = sqliteTable('mediaFiles', {
-  /** For a voice file, the id of its voice note. */
-  id: text().primaryKey(),
-  kind: text({ enum: ['photo', 'voice'] }).notNull(),
-  personId: text().notNull(),
-  /** The action that saved the file, or null for a download. */
-  actionId: text(),
-  /** Relative to the media directory, because the absolute path changes when iOS updates the app. */
-  fileName: text().notNull(),
-  mediaKey: text(),
-  uploadState: text({ enum: ['local', 'uploading', 'uploaded', 'failed'] }).notNull(),
-  attemptCount: integer().notNull(),
-  nextAttemptAt: text(),
-  errorCode: text(),
-});
+export const mediaFiles = sqliteTable(
+  'mediaFiles',
+  {
+    /** For a voice file, the id of its voice note. */
+    id: text().primaryKey(),
+    kind: text({ enum: ['photo', 'voice'] }).notNull(),
+    personId: text().notNull(),
+    /** The person's name, which may no longer be on the device. Empty for a download. */
+    subject: text().notNull().default(''),
+    /** The action that saved the file or, once it is uploaded, its key. Null for a download. */
+    actionId: text(),
+    /** When the member took or recorded it, on the server's clock. Empty for a download. */
+    createdAt: text().notNull().default(''),
+    /** Relative to the member's media directory. */
+    fileName: text().notNull(),
+    draft: text({ mode: 'json' }).$type<RecordingDraft>(),
+    mediaKey: text(),
+    uploadState: text({ enum: ['local', 'uploading', 'uploaded', 'failed'] }).notNull(),
+    /** The number of failed attempts. */
+    attemptCount: integer().notNull().default(0),
+    /** When a failed upload is retried, or null if only the member can retry it. */
+    nextAttemptAt: text(),
+    errorCode: text(),
+  },
+  table => [
+    index('mediaFiles_actionId').on(table.actionId),
+    index('mediaFiles_mediaKey').on(table.mediaKey),
+    index('mediaFiles_notUploaded')
+      .on(table.actionId)
+      .where(sql`"uploadState" <> 'uploaded'`),
+  ],
+);
 
 /** The tasks that the member exports to this device's calendar. */
 export const calendarExports = sqliteTable('calendarExports', {

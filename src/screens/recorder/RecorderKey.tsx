@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { Icon, type IconSource } from '../../components/ui/Icon';
+import {
+  RAISED_COLORS,
+  RaisedControl,
+  type RaisedVariant,
+} from '../../components/ui/RaisedControl';
+import { Text } from '../../components/ui/Text';
+import { radii, spacing } from '../../theme/tokens';
+
+/** Three keys share the width, so a larger label would break within a word. */
+const MAX_LABEL_SCALE = 1.2;
+
+interface RecorderKeyProps {
+  label: string;
+  icon: IconSource;
+  variant?: RaisedVariant;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export function RecorderKey({ icon, variant = 'secondary', ...props }: RecorderKeyProps) {
+  const color = RAISED_COLORS[variant].content;
+  return (
+    <RaisedControl
+      {...props}
+      variant={variant}
+      radius={radii.lg}
+      style={styles.key}
+      faceStyle={styles.face}
+    >
+      <Icon source={icon} size="lg" color={color} weight="fill" />
+      <Text variant="label" color={color} align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {props.label}
+      </Text>
+    </RaisedControl>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: { flex: 1 },
+  face: { minHeight: 100, gap: spacing.xs, padding: spacing.xxs },
+});
