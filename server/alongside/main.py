@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 
+from alongside.access_log import install_query_string_filter
 from alongside.auth.router import router as auth_router
 from alongside.config import Settings
 from alongside.console.app import mount_console
@@ -51,6 +52,7 @@ GZIP_LEVEL = 4
 
 def create_app() -> FastAPI:
     """Return the production application: `uvicorn alongside.main:create_app --factory`."""
+    install_query_string_filter()
     settings = Settings()
     app = build_app(settings, SmtpMailer(settings))
     app.add_middleware(RequireHttpsMiddleware)

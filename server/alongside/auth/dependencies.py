@@ -2,11 +2,12 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from starlette.concurrency import run_in_threadpool
 
 from alongside.auth.access_tokens import decode_access_token
 from alongside.auth.caller import Caller
 from alongside.auth.device_sessions import get_caller
-from alongside.dependencies import SessionDependency, SettingsDependency
+from alongside.dependencies import DatabaseDependency, SessionDependency, SettingsDependency
 from alongside.errors import UnauthorizedError
 
 BearerCredentials = Annotated[
@@ -29,3 +30,14 @@ async def get_client_address(request: Request) -> str:
 
 CallerDependency = Annotated[Caller, Depends(authenticate_request)]
 ClientAddressDependency = Annotated[str, Depends(get_client_address)]
+
+
+async def authenticate_in_own_session(
+    database: DatabaseDependency, settings: SettingsDependency, bearer: BearerCredentials
+) -> Caller:
+    async with database.open_session() as session:
+        return await run_in_threadpool(authenticate_request, session, settings, bearer)
+
+
+#: Unlike `CallerDependency`, this holds no connection while the route waits on files or mail.
+DetachedCallerDependency = Annotated[Caller, Depends(authenticate_in_own_session)]

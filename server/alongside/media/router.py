@@ -4,13 +4,12 @@ from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 from starlette.concurrency import run_in_threadpool
 
-from alongside.auth.dependencies import CallerDependency
+from alongside.auth.dependencies import CallerDependency, DetachedCallerDependency
 from alongside.dependencies import DatabaseDependency, SessionDependency, SettingsDependency
 from alongside.errors import NotFoundError
 from alongside.media import service, storage
 from alongside.media.cleanup import run_cleanup
 from alongside.media.content_types import detect_content_type
-from alongside.media.dependencies import DetachedCallerDependency
 from alongside.media.incoming import reserve_incoming_path
 from alongside.media.schemas import MAX_FILE_BYTES, UploadFields, UploadResponse
 from alongside.media.upload_form import receive_upload

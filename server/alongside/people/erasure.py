@@ -9,17 +9,17 @@ from alongside.audit.service import record_audit_event
 from alongside.auth.caller import Actor
 from alongside.errors import NotFoundError
 from alongside.models import Person
+from alongside.sync.actor_writer import open_actor_writer
 from alongside.sync.fields import override_field
 from alongside.sync.rows import PERSON_ROW_TYPES, PersonRow
 from alongside.sync.scope import is_row_in_scope
 from alongside.sync.statements import get_table
 from alongside.sync.writer import ChurchWriter
-from alongside.team.locking import open_team_writer
 
 
 def restore_person(session: Session, actor: Actor, person_id: UUID) -> None:
     """Undo the deletion of `person_id`, timeline included. Repeating it changes nothing."""
-    with open_team_writer(session, actor) as (writer, current_actor):
+    with open_actor_writer(session, actor) as (writer, current_actor):
         person = _get_managed_person(writer, current_actor, person_id)
         if not person.deleted:
             return
@@ -35,7 +35,7 @@ def erase_person(session: Session, actor: Actor, person_id: UUID) -> None:
 
     The person's files are discarded. Call `delete_discarded_files` after the commit.
     """
-    with open_team_writer(session, actor) as (writer, current_actor):
+    with open_actor_writer(session, actor) as (writer, current_actor):
         _get_managed_person(writer, current_actor, person_id)
         writer.record_removal(PersonRow, person_id, erased=True)
         for row_type in reversed(PERSON_ROW_TYPES):

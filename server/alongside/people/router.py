@@ -4,9 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 from starlette.concurrency import run_in_threadpool
 
-from alongside.auth.dependencies import CallerDependency
+from alongside.auth.dependencies import CallerDependency, DetachedCallerDependency
 from alongside.dependencies import DatabaseDependency, SessionDependency, SettingsDependency
-from alongside.media.dependencies import DetachedCallerDependency
 from alongside.media.storage import delete_discarded_files
 from alongside.people import erasure, service
 from alongside.people.schemas import PeoplePage, PersonDetail

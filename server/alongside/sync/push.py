@@ -13,15 +13,16 @@ from sqlalchemy.orm import Session
 
 from alongside.auth.caller import Actor
 from alongside.clock import get_current_time, normalize_time
-from alongside.errors import ApiError, ErasedError, InvalidInputError, NoMembershipError
+from alongside.errors import ApiError, ErasedError, InvalidInputError
 from alongside.sync import push_history
+from alongside.sync.actor_writer import open_actor_writer
 from alongside.sync.fields import describe_validation_error, parse_fields, parse_row_id
 from alongside.sync.mutations import get_rules_type
-from alongside.sync.rows import MemberRow, PersonRow, WritableRow
+from alongside.sync.rows import PersonRow, WritableRow
 from alongside.sync.rules.base import TableRules
 from alongside.sync.schemas import Mutation, MutationId, MutationResult, PushResponse
 from alongside.sync.scope import is_row_visible
-from alongside.sync.writer import ChurchWriter, open_church_writer
+from alongside.sync.writer import ChurchWriter
 
 EARLIEST_WRITE_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 
@@ -46,8 +47,7 @@ class MalformedMutation:
 def push_mutations(session: Session, caller: Actor, items: Sequence[object]) -> PushResponse:
     entries = [_parse_mutation(item) for item in items]
     parsed_mutations = [entry for entry in entries if isinstance(entry, ParsedMutation)]
-    with open_church_writer(session, caller.church_id) as writer:
-        actor = _reload_actor(writer, caller)
+    with open_actor_writer(session, caller) as (writer, actor):
         _preload_rows(writer, parsed_mutations)
         _apply_mutations(writer, actor, parsed_mutations)
     results = [_build_result(writer, actor, entry) for entry in entries]
@@ -70,14 +70,6 @@ def _parse_mutation(item: object) -> ParsedMutation | MalformedMutation:
         return MalformedMutation(item, InvalidInputError(describe_validation_error(error)))
     except ApiError as error:
         return MalformedMutation(item, error)
-
-
-def _reload_actor(writer: ChurchWriter, caller: Actor) -> Actor:
-    """Return `caller` as of the lock: the writer that held it before may have changed them."""
-    member = writer.get_row(MemberRow, caller.member_id)
-    if not member.active:
-        raise NoMembershipError
-    return Actor(member_id=member.id, church_id=member.church_id, role=member.role)
 
 
 def _preload_rows(writer: ChurchWriter, entries: list[ParsedMutation]) -> None:

@@ -17,6 +17,7 @@ from alongside.sync.rows import (
     PERSON_ROW_TYPES,
     WRITABLE_ROW_TYPES,
     ChurchOwnedRow,
+    PersonRow,
     TaskRow,
     WritableRow,
 )
@@ -70,6 +71,9 @@ class ChurchWriter:
         self._updates: dict[type[WritableRow], dict[UUID, WritableRow]] = defaultdict(dict)
         self._republished_person_ids: set[UUID] = set()
         self._former_assignments: set[tuple[UUID, UUID]] = set()
+        self._person_ids_with_loaded_tasks: set[UUID] = set()
+        # A task that moves to another person stays listed under the first one too.
+        self._task_ids_by_person_id: dict[UUID | None, set[UUID]] = defaultdict(set)
 
     def preload_rows(self, row_type: type[ChurchOwnedRow], row_ids: Iterable[UUID]) -> None:
         """Load `row_ids` with one query, so that later lookups need none."""
@@ -96,10 +100,11 @@ class ChurchWriter:
         return row
 
     def list_person_tasks(self, person_id: UUID) -> list[TaskRow]:
-        stored_ids = self.session.scalars(select(Task.id).where(Task.person_id == person_id))
-        self.preload_rows(TaskRow, stored_ids)
-        tasks = self._rows[TaskRow].values()
-        return [task for task in tasks if isinstance(task, TaskRow) and task.person_id == person_id]
+        """Return the tasks of a person whose row is loaded, as changed so far by this writer."""
+        if person_id not in self._person_ids_with_loaded_tasks:
+            self._preload_person_tasks()
+        tasks = (self.get_row(TaskRow, item) for item in self._task_ids_by_person_id[person_id])
+        return [task for task in tasks if task.person_id == person_id]
 
     def save_row(self, row: WritableRow) -> None:
         """Store `row` without checking any rule; `sync.mutations` is the checked way to write."""
@@ -108,6 +113,8 @@ class ChurchWriter:
         row.row_version = self._allocate_version()
         self._rows[row_type][row.id] = row
         (self._inserts if is_new else self._updates)[row_type][row.id] = row
+        if isinstance(row, TaskRow):
+            self._task_ids_by_person_id[row.person_id].add(row.id)
 
     def save_model(self, instance: Church | VersionedEntity) -> None:
         """Store the church, a member or a removal, none of which a push can write."""
@@ -174,6 +181,16 @@ class ChurchWriter:
         except KeyError:
             self.preload_rows(row_type, [row_id])
             return self._rows[row_type][row_id]
+
+    def _preload_person_tasks(self) -> None:
+        """Load the tasks of every loaded person at once: reassignments come in batches."""
+        person_ids = self._rows[PersonRow].keys() - self._person_ids_with_loaded_tasks
+        statement = select(Task.id, Task.person_id).where(Task.person_id.in_(person_ids))
+        tasks = self.session.execute(statement).all()
+        self.preload_rows(TaskRow, (task.id for task in tasks))
+        for task_id, person_id in tasks:
+            self._task_ids_by_person_id[person_id].add(task_id)
+        self._person_ids_with_loaded_tasks |= person_ids
 
     def _allocate_version(self) -> int:
         self._last_version += 1

@@ -2,9 +2,9 @@ from sqlalchemy.orm import Session
 
 from alongside.auth.caller import Actor
 from alongside.models import Church, Invite, Member
+from alongside.sync.actor_writer import open_actor_writer
 from alongside.sync.rows import ChurchRow, MemberRow
 from alongside.team.invites import issue_invite_code
-from alongside.team.locking import open_team_writer
 from alongside.team.schemas import ChurchCreate, Membership
 
 
@@ -18,7 +18,7 @@ def create_church(session: Session, request: ChurchCreate) -> tuple[Church, str]
 
 
 def rename_church(session: Session, caller: Actor, name: str) -> ChurchRow:
-    with open_team_writer(session, caller) as (writer, actor):
+    with open_actor_writer(session, caller) as (writer, actor):
         actor.require_manager()
         church = session.get_one(Church, actor.church_id)
         church.name = name

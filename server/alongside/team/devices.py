@@ -10,9 +10,9 @@ from alongside.auth.caller import Actor, Caller
 from alongside.auth.device_sessions import is_session_expired
 from alongside.errors import NotFoundError
 from alongside.models import DeviceSession, Member
+from alongside.sync.actor_writer import open_actor_writer
 from alongside.sync.scope import build_scope_condition
 from alongside.sync.writer import notify_church_changed
-from alongside.team.locking import open_team_writer
 from alongside.team.members import get_member
 from alongside.team.schemas import Device, DeviceList
 
@@ -38,7 +38,7 @@ def revoke_device(session: Session, caller: Actor, device_id: UUID) -> None:
     if device_session is None:
         raise NotFoundError(f"device {device_id} does not exist")
     owner_id = device_session.member_id
-    with open_team_writer(session, caller) as (writer, actor):
+    with open_actor_writer(session, caller) as (writer, actor):
         _require_owner_or_manager(actor, owner_id)
         if device_session.status != "revoked":
             device_session.status = "revoked"

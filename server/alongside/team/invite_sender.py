@@ -7,10 +7,10 @@ from sqlalchemy.orm import Session
 from starlette.concurrency import run_in_threadpool
 
 from alongside.auth.caller import Actor
+from alongside.auth.dependencies import DetachedCallerDependency
 from alongside.dependencies import DatabaseDependency, MailerDependency
 from alongside.i18n import LanguageDependency
 from alongside.mail import build_code_mail
-from alongside.media.dependencies import DetachedCallerDependency
 from alongside.team.invites import INVITE_LIFETIME, IssuedInvite, mark_invite_sent
 from alongside.team.schemas import OpenInvite
 

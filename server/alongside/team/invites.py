@@ -16,9 +16,9 @@ from alongside.auth.schemas import AcceptInviteRequest
 from alongside.clock import get_current_time
 from alongside.errors import ConflictError, InvalidInputError, NotFoundError
 from alongside.models import Account, Church, Invite, Member
+from alongside.sync.actor_writer import open_actor_writer
 from alongside.sync.scope import select_visible
 from alongside.sync.writer import ChurchWriter, open_church_writer
-from alongside.team.locking import open_team_writer
 from alongside.team.members import change_membership, save_member
 from alongside.team.schemas import InviteCreate, InviteList
 
@@ -43,7 +43,7 @@ def list_invites(session: Session, actor: Actor) -> InviteList:
 
 def create_invite(session: Session, caller: Actor, request: InviteCreate) -> IssuedInvite:
     """Create the invite for `request.email`, or replace the role and code of its open invite."""
-    with open_team_writer(session, caller) as (_, actor):
+    with open_actor_writer(session, caller) as (_, actor):
         invite = session.scalar(select_visible(Invite, actor).where(Invite.email == request.email))
         if invite is None:
             invite = Invite(church_id=actor.church_id, email=request.email)
@@ -55,12 +55,12 @@ def create_invite(session: Session, caller: Actor, request: InviteCreate) -> Iss
 
 
 def renew_invite(session: Session, caller: Actor, invite_id: UUID) -> IssuedInvite:
-    with open_team_writer(session, caller) as (_, actor):
+    with open_actor_writer(session, caller) as (_, actor):
         return _issue_invite(session, actor, _get_writable_invite(session, actor, invite_id))
 
 
 def revoke_invite(session: Session, caller: Actor, invite_id: UUID) -> None:
-    with open_team_writer(session, caller) as (_, actor):
+    with open_actor_writer(session, caller) as (_, actor):
         session.delete(_get_writable_invite(session, actor, invite_id))
 
 

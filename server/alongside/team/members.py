@@ -12,10 +12,10 @@ from alongside.auth.caller import Actor
 from alongside.auth.device_sessions import bind_account_sessions
 from alongside.errors import ConflictError, InvalidInputError, NotFoundError
 from alongside.models import AuditAction, Invite, Member, Role
+from alongside.sync.actor_writer import open_actor_writer
 from alongside.sync.rows import MemberRow
 from alongside.sync.scope import select_visible
 from alongside.sync.writer import ChurchWriter
-from alongside.team.locking import open_team_writer
 from alongside.team.reassignment import reassign_open_tasks, reassign_people
 from alongside.team.schemas import MemberUpdate
 
@@ -28,7 +28,7 @@ def get_member(session: Session, actor: Actor, member_id: UUID) -> Member:
 
 
 def update_profile(session: Session, caller: Actor, display_name: str) -> MemberRow:
-    with open_team_writer(session, caller) as (writer, actor):
+    with open_actor_writer(session, caller) as (writer, actor):
         member = get_member(session, actor, actor.member_id)
         member.display_name = display_name
         writer.save_model(member)
@@ -38,7 +38,7 @@ def update_profile(session: Session, caller: Actor, display_name: str) -> Member
 def update_member(
     session: Session, caller: Actor, member_id: UUID, request: MemberUpdate
 ) -> MemberRow:
-    with open_team_writer(session, caller) as (writer, actor):
+    with open_actor_writer(session, caller) as (writer, actor):
         member = get_member(session, actor, member_id)
         role = request.role or member.role
         active = member.active if request.active is None else request.active

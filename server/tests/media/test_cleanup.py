@@ -53,6 +53,17 @@ def test_replaced_photo_is_deleted_from_the_disk(leader):
     wait_until(lambda: [path.name for path in list_stored_files(leader)] == [new_key])
 
 
+def test_photo_that_loses_to_a_later_one_is_deleted_from_the_disk(leader):
+    person_id = leader.create_person()
+    later_key = upload_file(leader, person_id)
+    leader.update_row("people", person_id, photoKey=later_key)
+    earlier_key = upload_file(leader, person_id)
+
+    leader.update_row("people", person_id, build_time(minutes=-1), photoKey=earlier_key)
+
+    wait_until(lambda: [path.name for path in list_stored_files(leader)] == [later_key])
+
+
 def test_uncommitted_discard_deletes_nothing(client, session, leader):
     key = upload_file(leader, leader.create_person())
     discard_media_file(session, key)

@@ -23,6 +23,13 @@ class PersonRules(TableRules[PersonRow]):
             values = values | {"assignee_id": self.actor.member_id}
         super().create_row(row_id, values)
 
+    def update_row(self, row_id: UUID, values: dict[str, Any]) -> None:
+        super().update_row(row_id, values)
+        photo_key = values.get("photo_key")
+        if photo_key and photo_key != self.writer.get_row(PersonRow, row_id).photo_key:
+            # The photo lost to a later one, so no row will ever reference its file.
+            discard_media_file(self.writer.session, photo_key)
+
     def get_default_values(self, values: dict[str, Any]) -> dict[str, Any]:
         return {
             "assignee_id": self.actor.member_id,

@@ -11,7 +11,7 @@ from alongside.sync.writer import ChurchWriter, open_church_writer
 
 
 @contextmanager
-def open_team_writer(session: Session, caller: Actor) -> Iterator[tuple[ChurchWriter, Actor]]:
+def open_actor_writer(session: Session, caller: Actor) -> Iterator[tuple[ChurchWriter, Actor]]:
     """Lock the church, and yield its writer and `caller` with the role read under the lock.
 
     The previous holder of the lock can have demoted or deactivated `caller`.
