@@ -38,5 +38,9 @@ function parseStatus({ granted, status, canAskAgain }: PermissionResponse): Perm
 
 export const nativePermissions: Permissions = {
   getStatus: async kind => parseStatus(await CALLS[kind].get()),
-  requestPermission: async kind => parseStatus(await CALLS[kind].request()),
+  async requestPermission(kind) {
+    // On Android, even a request that shows no prompt can send the app to the background briefly.
+    const current = await CALLS[kind].get();
+    return parseStatus(current.granted ? current : await CALLS[kind].request());
+  },
 };

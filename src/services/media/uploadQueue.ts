@@ -55,6 +55,7 @@ export class UploadQueue {
     await recoverDraft(this.context, this.storage, upload);
     await this.context.database.write(db => requeueFailedUpload(db, upload.id));
     await this.context.sync.retryActions(upload.dependencies.map(({ actionId }) => actionId));
+    void this.uploadDueFiles();
   }
 
   async discardUpload(id: string): Promise<void> {
