@@ -13,35 +13,48 @@ export async function createReminderChannel(): Promise<void> {
   });
 }
 
-function parseReminder(request: NativeNotifications.NotificationRequest): Reminder {
-  return request.content.data?.reminder as Reminder;
+/** Returns the reminder in `request`, or none for a notification that something else posted. */
+function parseReminders(request: NativeNotifications.NotificationRequest): Reminder[] {
+  const json = request.content.data?.reminder;
+  return typeof json === 'string' ? [JSON.parse(json) as Reminder] : [];
 }
 
 export const nativeNotifications: Notifications = {
-  listReminders: async () =>
-    (await NativeNotifications.getAllScheduledNotificationsAsync()).map(parseReminder),
+  listScheduledReminders: async () =>
+    (await NativeNotifications.getAllScheduledNotificationsAsync()).flatMap(parseReminders),
   async scheduleReminder(reminder) {
+    const { taskId, title, body, triggerAt } = reminder;
     await createReminderChannel();
     await NativeNotifications.scheduleNotificationAsync({
-      identifier: reminder.id,
-      content: { title: reminder.title, body: reminder.body, sound: true, data: { reminder } },
+      identifier: taskId,
+      // iOS stores `data` as a property list, which has no null, so it holds JSON text.
+      content: { title, body, sound: true, data: { reminder: JSON.stringify(reminder) } },
       trigger: {
         type: NativeNotifications.SchedulableTriggerInputTypes.DATE,
-        date: new Date(reminder.triggerAt),
+        date: new Date(triggerAt),
         channelId: CHANNEL_ID,
       },
     });
   },
   cancelReminder: NativeNotifications.cancelScheduledNotificationAsync,
+  listDeliveredReminders: async () =>
+    (await NativeNotifications.getPresentedNotificationsAsync()).flatMap(({ request }) =>
+      parseReminders(request),
+    ),
+  dismissReminder: NativeNotifications.dismissNotificationAsync,
+  canUseExactAlarms: async () =>
+    (await NativeNotifications.getExactAlarmPermissionsAsync()).granted,
+  requestExactAlarms: async () =>
+    (await NativeNotifications.requestExactAlarmPermissionsAsync()).granted,
   subscribeToTaps(listener) {
     function handleResponse(response: NativeNotifications.NotificationResponse | null): void {
       if (!response) return;
       NativeNotifications.clearLastNotificationResponse();
-      listener(parseReminder(response.notification.request).target);
+      for (const reminder of parseReminders(response.notification.request)) listener(reminder);
     }
-    handleResponse(NativeNotifications.getLastNotificationResponse());
     const subscription =
       NativeNotifications.addNotificationResponseReceivedListener(handleResponse);
+    handleResponse(NativeNotifications.getLastNotificationResponse());
     return () => subscription.remove();
   },
 };

@@ -6,17 +6,14 @@ import type { Task } from '../../db/tables';
 import { formatLocalDate } from '../../domain/calendarDays';
 import { formatFullName, type PersonName } from '../../domain/names';
 import { useCurrentMinute } from '../../hooks/useCurrentTime';
-import { useMembers } from '../../hooks/useMembers';
-import { useMembership } from '../../hooks/useWorkspace';
 import { formatDay, formatDayAndTime } from '../../i18n/dates';
 import { hrefs } from '../../navigation/hrefs';
 import { radii, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { CheckMark } from '../ui/CheckMark';
-import { UserIcon } from '../ui/icons';
-import { IconText } from '../ui/IconText';
 import { PressableSurface } from '../ui/PressableSurface';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { AssigneeLine } from './AssigneeLine';
 import { useToggleTask } from './useToggleTask';
 
 interface TaskRowProps {
@@ -28,8 +25,6 @@ interface TaskRowProps {
 
 /** A task whose checkbox completes or reopens it, and whose text opens its form. */
 export function TaskRow({ task, person, trailingControl }: TaskRowProps) {
-  const { memberId } = useMembership();
-  const { getAssigneeName } = useMembers();
   const toggleTask = useToggleTask();
   return (
     <Row
@@ -51,9 +46,7 @@ export function TaskRow({ task, person, trailingControl }: TaskRowProps) {
       }
     >
       <TaskStatus task={task} />
-      {task.assigneeId !== memberId && (
-        <IconText icon={UserIcon} text={getAssigneeName(task.assigneeId)} numberOfLines={1} />
-      )}
+      <AssigneeLine assigneeId={task.assigneeId} />
     </Row>
   );
 }

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Heading } from '../../components/layout/Heading';
 import { ListContent } from '../../components/layout/ListContent';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { NotificationsOffBanner } from '../../components/tasks/NotificationsOffBanner';
 import { TaskRow } from '../../components/tasks/TaskRow';
+import { useReminderPermission } from '../../components/tasks/useReminderPermission';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -19,7 +21,8 @@ const openNewTask = () => router.navigate(hrefs.newTask());
 export function TasksScreen() {
   const { t } = useTranslation(['tasks', 'common']);
   const { isManager } = useMembership();
-  const { tasks, tab, setTab, scope, setScope } = useTaskList();
+  const { tasks, hasReminders, tab, setTab, scope, setScope } = useTaskList();
+  const permission = useReminderPermission();
   const isTeamShown = scope === 'everyone';
   return (
     <TabScreen>
@@ -51,6 +54,9 @@ export function TasksScreen() {
                   onPress={() => setScope(isTeamShown ? 'mine' : 'everyone')}
                 />
               </Flex>
+            )}
+            {hasReminders && permission.isMissing && (
+              <NotificationsOffBanner permission={permission} />
             )}
           </>
         }

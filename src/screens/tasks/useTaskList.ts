@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { upcomingRemindersQuery } from '../../db/queries/reminders';
 import { tasksQuery } from '../../db/queries/tasks';
+import { getDayStart } from '../../domain/calendarDays';
 import { useAssigneeScope } from '../../hooks/useAssigneeScope';
-import { useCurrentMinute } from '../../hooks/useCurrentTime';
-import { usePagedQuery } from '../../hooks/useLocalQuery';
+import { useCurrentMinute, useToday } from '../../hooks/useCurrentTime';
+import { useLocalQuery, usePagedQuery } from '../../hooks/useLocalQuery';
 
 export type TaskTab = 'open' | 'overdue' | 'done';
 
@@ -16,5 +18,7 @@ export function useTaskList() {
     done: tab === 'done',
     dueBefore: tab === 'overdue' ? now : undefined,
   });
-  return { tasks, tab, setTab, scope, setScope };
+  const after = getDayStart(useToday());
+  const reminders = useLocalQuery(upcomingRemindersQuery, { memberId, after, limit: 1 });
+  return { tasks, hasReminders: Boolean(reminders.data?.length), tab, setTab, scope, setScope };
 }
