@@ -29,7 +29,6 @@ export function TaskRow({ task, person, trailingControl }: TaskRowProps) {
   return (
     <Row
       title={task.title}
-      subtitle={person ? formatFullName(person) : undefined}
       color={task.done ? 'textSecondary' : 'text'}
       onPress={() => router.navigate(hrefs.task(task.id))}
       trailingControl={trailingControl}
@@ -45,6 +44,11 @@ export function TaskRow({ task, person, trailingControl }: TaskRowProps) {
         </PressableSurface>
       }
     >
+      {person && (
+        <Text variant="metadata" numberOfLines={1}>
+          {formatFullName(person)}
+        </Text>
+      )}
       <TaskStatus task={task} />
       <AssigneeLine assigneeId={task.assigneeId} />
     </Row>

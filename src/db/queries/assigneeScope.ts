@@ -17,6 +17,11 @@ export function buildScopeCondition(
   { memberId, scope }: ScopeParams,
 ): SQL | undefined {
   if (scope === 'everyone') return undefined;
+  return or(eq(assigneeId, memberId), buildUnassignedCondition(db, assigneeId));
+}
+
+/** Matches the rows that have no assignee or an inactive one. */
+export function buildUnassignedCondition(db: Db, assigneeId: SQLiteColumn): SQL | undefined {
   const inactiveIds = db.select({ id: members.id }).from(members).where(eq(members.active, false));
-  return or(eq(assigneeId, memberId), isNull(assigneeId), inArray(assigneeId, inactiveIds));
+  return or(isNull(assigneeId), inArray(assigneeId, inactiveIds));
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Heading } from '../../components/layout/Heading';
+import { ActionHeading } from '../../components/layout/ActionHeading';
 import { ListContent } from '../../components/layout/ListContent';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { NotificationsOffBanner } from '../../components/tasks/NotificationsOffBanner';
@@ -31,9 +31,9 @@ export function TasksScreen() {
         renderItem={task => <TaskRow task={task} person={task.person} />}
         header={
           <>
-            <Heading title={t('common:navigation.tasks')}>
+            <ActionHeading title={t('common:navigation.tasks')}>
               <Chip selected icon={PlusIcon} label={t('new')} onPress={openNewTask} />
-            </Heading>
+            </ActionHeading>
             <SegmentedControl<TaskTab>
               label={t('tabs.label')}
               options={[

@@ -2,14 +2,12 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SnoozeSheet } from '../../components/followUp/SnoozeSheet';
-import { Heading } from '../../components/layout/Heading';
+import { ActionHeading } from '../../components/layout/ActionHeading';
 import { ListContent } from '../../components/layout/ListContent';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { TaskRow } from '../../components/tasks/TaskRow';
-import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { HandsPrayingIcon, SunIcon, UserPlusIcon } from '../../components/ui/icons';
+import { HandsPrayingIcon } from '../../components/ui/icons';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TextButton } from '../../components/ui/TextButton';
@@ -19,8 +17,9 @@ import { useToday } from '../../hooks/useCurrentTime';
 import { useMembership } from '../../hooks/useWorkspace';
 import { formatLongDate } from '../../i18n/dates';
 import { hrefs } from '../../navigation/hrefs';
-import { useTodayItems, type TodayItem } from './useTodayItems';
 import { CallButton } from './CallButton';
+import { TodayEmptyState } from './TodayEmptyState';
+import { useTodayItems, type TodayItem } from './useTodayItems';
 import { WaitingPersonRow } from './WaitingPersonRow';
 
 const SCOPES = ['mine', 'everyone'] as const;
@@ -40,13 +39,13 @@ export function TodayScreen() {
         renderItem={item => <TodayRow item={item} onSnooze={setSnoozeTarget} />}
         header={
           <>
-            <Heading title={t('common:navigation.today')} subtitle={formatLongDate(today)}>
+            <ActionHeading title={t('common:navigation.today')} subtitle={formatLongDate(today)}>
               <Chip
                 icon={HandsPrayingIcon}
                 label={t('prayerList')}
                 onPress={() => router.navigate(hrefs.prayers)}
               />
-            </Heading>
+            </ActionHeading>
             {isManager && (
               <SegmentedControl
                 label={t('scope.label')}
@@ -57,15 +56,7 @@ export function TodayScreen() {
             )}
           </>
         }
-        emptyState={
-          <EmptyState icon={SunIcon} title={t('emptyTitle')} message={t('emptyMessage')}>
-            <Button
-              label={t('emptyAction')}
-              icon={UserPlusIcon}
-              onPress={() => router.navigate(hrefs.capture)}
-            />
-          </EmptyState>
-        }
+        emptyState={<TodayEmptyState />}
       />
       {snoozeTarget && <SnoozeSheet person={snoozeTarget} onClose={() => setSnoozeTarget(null)} />}
     </TabScreen>
