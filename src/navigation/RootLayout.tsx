@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { AppLockProvider } from '../components/lock/AppLockProvider';
 import { useSessionService, useSessionState } from '../hooks/useAppContext';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { fontAssets } from '../theme/typography';
@@ -24,7 +25,7 @@ export function RootLayout() {
   if (session.status === 'unreadable')
     return <RecoveryScreen retry={() => sessionService.restoreSession()} />;
   return (
-    <>
+    <AppLockProvider>
       <StatusBar style="auto" />
       <Stack screenOptions={stackOptions}>
         {ROUTE_GROUPS.map(group => (
@@ -33,6 +34,6 @@ export function RootLayout() {
           </Stack.Protected>
         ))}
       </Stack>
-    </>
+    </AppLockProvider>
   );
 }

@@ -3,8 +3,10 @@ import { Modal, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCovered } from '../../hooks/useAppLock';
 import { durationsMs, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { LockGate } from '../lock/LockGate';
 
 interface OverlayProps {
   label: string;
@@ -24,37 +26,43 @@ export function Overlay({ label, position, onClose, style, children }: OverlayPr
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasReducedMotion = useReducedMotion();
+  const isCovered = useIsCovered();
   return (
     // The modal itself is not animated: iOS cannot present one while another is animating out.
     <Modal
-      aria-label={label}
+      aria-label={isCovered ? undefined : label}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={() => {
+        if (!isCovered) onClose();
+      }}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{
-          flex: 1,
-          justifyContent: position === 'bottom' ? 'flex-end' : 'center',
-          paddingTop: insets.top + spacing.xl,
-          backgroundColor: colors.scrim,
-        }}
-      >
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            { backgroundColor: colors.overlay },
-            style,
-            !hasReducedMotion && ENTRANCE,
-          ]}
+      {/* A modal is a window above the root view, and so above the root's gate. */}
+      <LockGate>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{
+            flex: 1,
+            justifyContent: position === 'bottom' ? 'flex-end' : 'center',
+            paddingTop: insets.top + spacing.xl,
+            backgroundColor: colors.scrim,
+          }}
         >
-          {children}
-        </Animated.View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      </KeyboardAvoidingView>
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              { backgroundColor: colors.overlay },
+              style,
+              !hasReducedMotion && ENTRANCE,
+            ]}
+          >
+            {children}
+          </Animated.View>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </KeyboardAvoidingView>
+      </LockGate>
     </Modal>
   );
 }
