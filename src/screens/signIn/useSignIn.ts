@@ -1,5 +1,5 @@
-import { t } from 'i18next';
-import { object, string } from 'yup';
+import { object } from 'yup';
+import { passwordSchema } from '../../components/form/credentials';
 import { useForm, type Form } from '../../components/form/useForm';
 import { buildRequiredTextSchema } from '../../components/form/validation';
 import { fieldLimits } from '../../domain/fieldLimits.generated';
@@ -7,7 +7,7 @@ import { useSessionService } from '../../hooks/useAppContext';
 
 const schema = object({
   email: buildRequiredTextSchema(fieldLimits.SignInRequest.email),
-  password: string().required(() => t('validation.required')),
+  password: passwordSchema,
 });
 
 export function useSignIn(): Form<{ email: string; password: string }> {
