@@ -1,0 +1,5 @@
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+
+export function useIsOffline(): boolean {
+  return useSyncStatus('connection') === 'offline';
+}
