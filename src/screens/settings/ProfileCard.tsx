@@ -26,7 +26,7 @@ export function ProfileCard() {
             <Text variant="metadata" color="textSecondary">
               {t(`common:roles.${role}`)} · {churchName}
             </Text>
-            <Text variant="metadata" color="textSecondary">
+            <Text variant="metadata" color="textSecondary" numberOfLines={1}>
               {email}
             </Text>
           </Flex>

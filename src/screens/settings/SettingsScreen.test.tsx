@@ -62,14 +62,14 @@ test('signing out clears the data and the reminders', async () => {
     reminderMinutesBefore: 0,
   });
   await device.synchronize();
-  await waitFor(async () => expect(await notifications.listReminders()).toHaveLength(1));
+  await waitFor(async () => expect(await notifications.listScheduledReminders()).toHaveLength(1));
 
   await pressControl('Sign out');
   await pressControl('Yes, sign out');
   await screen.findByRole('button', { name: 'Sign in' });
   await device.sessionService.waitUntilIdle();
 
-  expect(await notifications.listReminders()).toEqual([]);
+  expect(await notifications.listScheduledReminders()).toEqual([]);
   expect(readdirSync(sqlite.directory)).toEqual([]);
 });
 

@@ -32,8 +32,10 @@ function MemberDetails({ memberId }: { memberId: string }) {
   if (!member) return <MissingScreen title={t('missingTitle')} />;
   return (
     <TeamFrame>
-      <Flex gap="sm" align="center">
-        <Avatar name={name} size={88} />
+      <Flex gap="sm">
+        <Flex align="center">
+          <Avatar name={name} size={88} />
+        </Flex>
         <Text variant="subheading" role="heading" align="center">
           {name}
         </Text>

@@ -1,4 +1,4 @@
-import { syncSummaryQuery } from '../../db/queries/sync';
+import { hasUnsentChanges } from '../../db/queries/sync';
 import type { ApiSchemas } from '../api/types';
 import type { SessionService } from '../auth/sessionService';
 import type { Workspace } from '../workspace';
@@ -25,8 +25,7 @@ export async function deleteAccount(
   // The transaction excludes a new change after the check, and a pull, which would take the
   // deletion for a revocation and keep the database file.
   await sync.writeBetweenCycles(async db => {
-    const { pendingCount, rejectedCount } = await syncSummaryQuery.run(db, undefined);
-    if (pendingCount + rejectedCount > 0) return;
+    if (await hasUnsentChanges(db)) return;
     await api.request(client => client.POST('/me/delete', { body: { password } }));
     isDeleted = true;
   });
