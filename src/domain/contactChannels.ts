@@ -14,5 +14,5 @@ export function buildContactUrl(channel: ContactChannel, e164Number: string): st
 
 /** Encodes `email`, so that its text cannot add a recipient or a body to the message. */
 export function buildEmailUrl(email: string): string {
-  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+  return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
 }

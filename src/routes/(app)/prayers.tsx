@@ -1,0 +1,1 @@
+export { PrayersScreen as default } from '../../screens/prayers/PrayersScreen';
