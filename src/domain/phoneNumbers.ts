@@ -24,3 +24,8 @@ export function formatPhoneNumber(e164Number: string): string {
 export function findPhoneRegion(e164Number: string): Region | null {
   return parsePhoneNumberFromString(e164Number)?.country ?? null;
 }
+
+/** Returns the national digits of an international number, and any other `text` unchanged. */
+export function removeCallingCode(text: string): string {
+  return parsePhoneNumberFromString(text)?.nationalNumber ?? text;
+}

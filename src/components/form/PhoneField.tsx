@@ -4,6 +4,7 @@ import {
   findPhoneRegion,
   formatPhoneNumber,
   normalizePhoneNumber,
+  removeCallingCode,
   type Region,
 } from '../../domain/phoneNumbers';
 import { getCountryName, listCountryOptions } from '../../i18n/countries';
@@ -22,26 +23,33 @@ export interface PhoneValues {
 /** A national number can be valid in several countries, so this shows what will be saved. */
 export function PhoneField<Values extends PhoneValues>({
   form,
-  ref,
-}: { form: Form<Values> } & Pick<TextFieldProps, 'ref'>) {
+  ...inputProps
+}: { form: Form<Values> } & Partial<TextFieldProps>) {
   const { t } = useTranslation();
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
   const { phone, phoneRegion } = form.values;
   const e164Number = normalizePhoneNumber(phone, phoneRegion);
+  const formattedNumber = e164Number && formatPhoneNumber(e164Number);
   const region = (e164Number === null ? null : findPhoneRegion(e164Number)) ?? phoneRegion;
+  const changeRegion = (newRegion: Region | null) => {
+    if (newRegion === region) return;
+    // A calling code left in the text would override the chosen country.
+    const values: PhoneValues = { phone: removeCallingCode(phone), phoneRegion: newRegion };
+    form.setValues(values as Partial<Values>);
+  };
 
   return (
     <>
       <FormTextField
-        ref={ref}
+        {...inputProps}
         form={form}
         name="phone"
         label={t('fields.phone')}
         inputMode="tel"
         autoComplete="off"
         hint={
-          e164Number
-            ? t('fields.phoneSavedAs', { number: formatPhoneNumber(e164Number) })
+          formattedNumber && formattedNumber !== phone
+            ? t('fields.phoneSavedAs', { number: formattedNumber })
             : undefined
         }
         trailing={
@@ -59,7 +67,7 @@ export function PhoneField<Values extends PhoneValues>({
           title={t('fields.country')}
           options={listCountryOptions()}
           value={region}
-          onSelect={value => form.setValue('phoneRegion', value)}
+          onSelect={changeRegion}
           onClose={() => setIsChoosingCountry(false)}
         />
       )}

@@ -13,14 +13,14 @@ interface PersonRowProps extends Omit<RowProps, 'title'> {
   search: string;
 }
 
-/** A person with their steps, or else their number, and their assignee unless it is the member. */
+/** A person with their step, or else their number, and their assignee unless it is the member. */
 export function PersonRow({ person, search, ...rowProps }: PersonRowProps) {
   const { memberId } = useMembership();
   const { getAssigneeName } = useMembers();
-  const { assigneeId, phone, stepNames } = person;
-  const prefersPhone = stepNames.length === 0 || extractPhoneDigits(search) !== null;
+  const { assigneeId, phone, stepName } = person;
+  const prefersPhone = stepName === null || extractPhoneDigits(search) !== null;
   const details = [
-    prefersPhone && phone ? formatPhoneNumber(phone) : stepNames.join(', '),
+    prefersPhone && phone ? formatPhoneNumber(phone) : stepName,
     assigneeId !== memberId && getAssigneeName(assigneeId),
   ];
   return (

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, notInArray, sql } from 'drizzle-orm';
 import { findRow } from '../rows';
 import { people } from '../schema';
 import type { Person } from '../tables';
@@ -29,4 +29,19 @@ export const personByPhoneQuery = defineQuery(
   async (db, phone: string): Promise<PersonSummary | null> =>
     (await db.select(personSummaryColumns).from(people).where(eq(people.phone, phone)).get()) ??
     null,
+);
+
+/** Those of `personIds` that have no row on this device. */
+export const missingPersonIdsQuery = defineQuery(
+  'missingPersonIds',
+  [people],
+  async (db, personIds: string[]) => {
+    // The ids are bound as one JSON value, because SQLite limits the number of parameters.
+    const id = sql<string>`value`;
+    const rows = await db
+      .select({ id })
+      .from(sql`json_each(${JSON.stringify(personIds)})`)
+      .where(notInArray(id, db.select({ id: people.id }).from(people)));
+    return rows.map(row => row.id);
+  },
 );

@@ -1,9 +1,10 @@
-import { and, eq, inArray, isNull, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { normalizePhoneNumber, type Region } from '../../domain/phoneNumbers';
 import { extractPhoneDigits, splitSearchWords } from '../../domain/searchText';
 import type { Db } from '../database';
 import { enrollments, members, people, pipelines, steps } from '../schema';
 import { defineQuery, type PageParams } from './defineQuery';
+import { buildUnassignedCondition } from './members';
 import { personSummaryColumns, type PersonSummary } from './people';
 
 /** A person must match every filter that is not undefined. */
@@ -25,8 +26,8 @@ export interface PeopleCriteria extends PeopleFilters {
 }
 
 export interface ListedPerson extends PersonSummary {
-  /** The steps of the person's active enrollments, in the order of their pipelines. */
-  stepNames: string[];
+  /** The person's step in the filtered pipeline, or else in the first one they are active in. */
+  stepName: string | null;
 }
 
 const CRITERIA_TABLES = [enrollments, members, people];
@@ -44,10 +45,10 @@ export const peopleQuery = defineQuery(
       .limit(params.limit)
       .offset(params.offset);
     const personIds = page.map(person => person.id);
-    const activeSteps = await listActiveSteps(db, personIds);
+    const activeSteps = await listActiveSteps(db, personIds, params.pipelineId);
     return page.map(person => ({
       ...person,
-      stepNames: activeSteps.filter(step => step.personId === person.id).map(step => step.name),
+      stepName: activeSteps.find(step => step.personId === person.id)?.name ?? null,
     }));
   },
 );
@@ -96,9 +97,8 @@ function buildSearchCondition({ search, region }: PeopleCriteria): SQL | undefin
 
 function buildAssigneeCondition(db: Db, { assigneeId }: PeopleFilters): SQL | undefined {
   if (assigneeId === undefined) return undefined;
-  if (assigneeId !== null) return eq(people.assigneeId, assigneeId);
-  const activeIds = db.select({ id: members.id }).from(members).where(eq(members.active, true));
-  return or(isNull(people.assigneeId), notInArray(people.assigneeId, activeIds));
+  if (assigneeId === null) return buildUnassignedCondition(db, people.assigneeId);
+  return eq(people.assigneeId, assigneeId);
 }
 
 function buildEnrollmentCondition(db: Db, { pipelineId, stepId }: PeopleFilters): SQL | undefined {
@@ -114,13 +114,14 @@ function buildEnrollmentCondition(db: Db, { pipelineId, stepId }: PeopleFilters)
   return inArray(people.id, enrolledIds);
 }
 
-async function listActiveSteps(db: Db, personIds: string[]) {
+async function listActiveSteps(db: Db, personIds: string[], pipelineId: string | undefined) {
+  const pipelineCondition = pipelineId ? eq(enrollments.pipelineId, pipelineId) : undefined;
   const rows = await db
     .select({ personId: enrollments.personId, status: enrollments.status, name: steps.name })
     .from(enrollments)
     .innerJoin(pipelines, eq(pipelines.id, enrollments.pipelineId))
     .innerJoin(steps, eq(steps.id, enrollments.stepId))
-    .where(inArray(enrollments.personId, personIds))
+    .where(and(inArray(enrollments.personId, personIds), pipelineCondition))
     .orderBy(pipelines.order, pipelines.id);
   // With `status` in the condition, SQLite would use its index and read every active enrollment.
   return rows.filter(row => row.status === 'active');

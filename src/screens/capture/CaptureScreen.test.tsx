@@ -1,14 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { hrefs } from '../../navigation/hrefs';
 import { buildPerson, buildPipeline, buildStep } from '../../test/factories';
 import { fillField, pressControl, renderApp, restartApp } from '../../test/renderApp';
 
 const tom = buildPerson({ firstName: 'Tom', phone: '+12025550143' });
+const pipeline = buildPipeline({ name: 'Newcomers' });
+const pipelineRows = { pipelines: [pipeline], steps: [buildStep({ pipelineId: pipeline.id })] };
 
-async function savePerson(firstName, phone = '') {
+async function savePerson(firstName, phone = '', buttonLabel = 'Save') {
   await fillField('First name', firstName);
   await fillField('Phone', phone);
-  await pressControl('Save');
+  await pressControl(buttonLabel);
 }
 
 test('Offline capture', async () => {
@@ -39,6 +42,56 @@ test('an invalid number is rejected beside its field, and the form is kept', asy
   expect(screen.getByLabelText('First name')).toHaveDisplayValue('Anna');
 });
 
+test('a foreign number keeps its own calling code', async () => {
+  const { device } = await renderApp({ url: hrefs.capture });
+
+  await savePerson('Anna', '+44 (0)20 7946 0018');
+
+  await screen.findByText('Anna is saved');
+  expect(await device.listRows('people')).toMatchObject([{ phone: '+442079460018' }]);
+});
+
+test('the return key moves through the fields', async () => {
+  await renderApp({ url: hrefs.capture });
+  const focusInput = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+  for (const label of ['First name', 'Last name', 'Phone', 'Social handle'])
+    await fireEvent(await screen.findByLabelText(label), 'submitEditing');
+
+  const focusedLabels = focusInput.mock.contexts.map(input => input.props['aria-label']);
+  expect(focusedLabels).toEqual(['Last name', 'Phone', 'Social handle', 'Remember']);
+});
+
+test('"Add details" opens the saved person in the editor', async () => {
+  await renderApp({ url: hrefs.capture });
+  await fillField('First name', 'Anna');
+
+  await pressControl('Add details');
+
+  await screen.findByRole('heading', { name: 'Edit details' });
+  expect(screen.getByLabelText('First name')).toHaveDisplayValue('Anna');
+});
+
+test('leaving the editor after "Add details" skips the capture form', async () => {
+  await renderApp({ url: hrefs.capture });
+  await fillField('First name', 'Anna');
+  await pressControl('Add details');
+  await screen.findByRole('heading', { name: 'Edit details' });
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
+});
+
+test('"Add details" still opens the editor after "Create anyway"', async () => {
+  await renderApp({ url: hrefs.capture, rows: { people: [tom] } });
+
+  await savePerson('Thomas', '+1 202 555 0143', 'Add details');
+  await pressControl('Create anyway');
+
+  expect(await screen.findByRole('heading', { name: 'Edit details' })).toBeVisible();
+});
+
 test('a duplicate number offers to open the existing person', async () => {
   await renderApp({ url: hrefs.capture, rows: { people: [tom] } });
 
@@ -59,17 +112,26 @@ test('a duplicate number can be created anyway', async () => {
 });
 
 test('the pipeline of the last capture is preselected', async () => {
-  const pipeline = buildPipeline({ name: 'Newcomers' });
-  await renderApp({
-    url: hrefs.capture,
-    rows: { pipelines: [pipeline], steps: [buildStep({ pipelineId: pipeline.id })] },
-  });
+  await renderApp({ url: hrefs.capture, rows: pipelineRows });
   await pressControl('Newcomers', 'radio');
   await savePerson('Anna');
 
   await pressControl('Capture someone');
 
   expect(await screen.findByRole('radio', { name: 'Newcomers' })).toBeChecked();
+});
+
+test('a pipeline that is archived while the form is open gets no enrollment', async () => {
+  const { device, backend } = await renderApp({ url: hrefs.capture, rows: pipelineRows });
+  await pressControl('Newcomers', 'radio');
+  backend.writeRows('pipelines', [{ id: pipeline.id, archived: true }]);
+  await device.synchronize();
+  await waitFor(() => expect(screen.queryByText('Newcomers')).toBeNull());
+
+  await savePerson('Anna');
+
+  await screen.findByText('Anna is saved');
+  expect(await device.listRows('enrollments')).toEqual([]);
 });
 
 test('a full disk is reported, and the form is kept', async () => {

@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form/FormScreen';
-import { FormTextField } from '../../components/form/FormTextField';
-import { PhoneField } from '../../components/form/PhoneField';
 import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { DuplicateSheet } from '../../components/people/DuplicateSheet';
-import { ChipGroup } from '../../components/ui/ChipGroup';
-import { Field } from '../../components/ui/Field';
-import { SelectField } from '../../components/ui/SelectField';
+import { PersonFields } from '../../components/people/PersonFields';
+import { Button } from '../../components/ui/Button';
 import { openPipelinesQuery, type PipelineWithSteps } from '../../db/queries/pipelines';
 import { lastCapturePipelineIdQuery } from '../../db/queries/preferences';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { StepFields } from './StepFields';
 import { useCapture } from './useCapture';
+
+interface CaptureFormProps {
+  pipelines: PipelineWithSteps[];
+  lastPipelineId: string | null;
+}
 
 export function CaptureScreen() {
   const pipelines = useLocalQuery(openPipelinesQuery);
@@ -20,73 +23,30 @@ export function CaptureScreen() {
   return <CaptureForm pipelines={pipelines.data} lastPipelineId={lastPipelineId.data} />;
 }
 
-function CaptureForm({
-  pipelines,
-  lastPipelineId,
-}: {
-  pipelines: PipelineWithSteps[];
-  lastPipelineId: string | null;
-}) {
-  const { t } = useTranslation(['common', 'capture']);
-  const listSteps = (pipelineId: string | null) =>
-    pipelines.find(({ id }) => id === pipelineId)?.steps ?? [];
-  const { form, duplicate, closeDuplicate, createDuplicate } = useCapture(
-    listSteps(lastPipelineId)[0],
-  );
-  const { step } = form.values;
-
+function CaptureForm({ pipelines, lastPipelineId }: CaptureFormProps) {
+  const { t } = useTranslation('capture');
+  const { form, step, duplicate, ...actions } = useCapture(pipelines, lastPipelineId);
   return (
-    <FormScreen title={t('capture:title')} form={form}>
-      <FormTextField
-        form={form}
-        name="firstName"
-        label={t('fields.firstName')}
-        autoFocus
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <FormTextField
-        form={form}
-        name="lastName"
-        label={t('fields.lastName')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <PhoneField form={form} />
-      <FormTextField
-        form={form}
-        name="socialHandle"
-        label={t('fields.socialHandle')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <FormTextField form={form} name="pinnedNote" label={t('fields.pinnedNote')} />
+    <FormScreen
+      title={t('title')}
+      form={form}
+      secondaryButton={
+        <Button grow label={t('addDetails')} variant="secondary" onPress={actions.addDetails} />
+      }
+    >
+      <PersonFields form={form} autoFocus />
       {pipelines.length > 0 && (
-        <Field label={t('fields.pipeline')}>
-          <ChipGroup
-            label={t('fields.pipeline')}
-            options={[
-              { value: null, label: t('capture:noPipeline') },
-              ...pipelines.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={step?.pipelineId ?? null}
-            onChange={pipelineId => form.setValue('step', listSteps(pipelineId)[0])}
-          />
-        </Field>
-      )}
-      {step && (
-        <SelectField
-          label={t('fields.step')}
-          options={listSteps(step.pipelineId).map(({ id, name }) => ({ value: id, label: name }))}
-          value={step.id}
-          onChange={id => form.setValue('step', { id, pipelineId: step.pipelineId })}
+        <StepFields
+          pipelines={pipelines}
+          step={step}
+          onChange={stepId => form.setValue('stepId', stepId)}
         />
       )}
       {duplicate && (
         <DuplicateSheet
           existingPerson={duplicate}
-          onCreate={createDuplicate}
-          onClose={closeDuplicate}
+          onCreate={actions.createDuplicate}
+          onClose={actions.closeDuplicate}
         />
       )}
     </FormScreen>

@@ -4,75 +4,75 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useForm } from '../../components/form/useForm';
 import {
-  buildRequiredTextSchema,
-  buildTextSchema,
-  phoneSchema,
-  trimToNull,
-} from '../../components/form/validation';
+  buildPersonValues,
+  parsePersonValues,
+  personFieldSchemas,
+} from '../../components/people/personForm';
 import { personByPhoneQuery, type PersonSummary } from '../../db/queries/people';
-import type { StepReference } from '../../db/repositories/enrollments';
+import type { PipelineWithSteps } from '../../db/queries/pipelines';
 import { capturePerson } from '../../db/repositories/people';
-import { fieldLimits } from '../../domain/fieldLimits.generated';
 import { formatFullName } from '../../domain/names';
-import { normalizePhoneNumber, parseRegion } from '../../domain/phoneNumbers';
+import { useDeviceRegion } from '../../hooks/useDeviceRegion';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { hrefs } from '../../navigation/hrefs';
 import { navigateBack } from '../../navigation/navigateBack';
 import { showSnackbar } from '../../stores/snackbarStore';
 
-const schema = object({
-  firstName: buildRequiredTextSchema(fieldLimits.PersonRow.firstName),
-  lastName: buildTextSchema(fieldLimits.PersonRow.lastName),
-  phone: phoneSchema,
-  socialHandle: buildTextSchema(fieldLimits.PersonRow.socialHandle),
-  pinnedNote: buildTextSchema(fieldLimits.PersonRow.pinnedNote),
-});
+type Destination = 'previousScreen' | 'personEdit';
 
-export function useCapture(initialStep: StepReference | undefined) {
+const schema = object(personFieldSchemas);
+
+export function useCapture(pipelines: PipelineWithSteps[], lastPipelineId: string | null) {
   const { t } = useTranslation(['capture', 'common']);
   const workspace = useWorkspace();
+  const deviceRegion = useDeviceRegion();
   const [duplicate, setDuplicate] = useState<PersonSummary | null>(null);
   const confirmedPhone = useRef<string | null>(null);
+  const destination = useRef<Destination>('previousScreen');
+  // A step that a pull archives while the form is open is not found, so it is deselected.
+  const findStep = (stepId: string | null) =>
+    pipelines.flatMap(pipeline => pipeline.steps).find(({ id }) => id === stepId);
 
   const form = useForm({
     schema,
     initialValues: {
-      firstName: '',
-      lastName: '',
-      phone: '',
-      phoneRegion: parseRegion(workspace.adapters.device.getRegionCode()),
-      socialHandle: '',
-      pinnedNote: '',
-      step: initialStep,
+      ...buildPersonValues(deviceRegion),
+      stepId: pipelines.find(({ id }) => id === lastPipelineId)?.steps[0]?.id ?? null,
     },
     async onSubmit(values) {
-      const phone = normalizePhoneNumber(values.phone, values.phoneRegion);
-      if (phone !== null && phone !== confirmedPhone.current) {
-        const match = await workspace.database.runQuery(personByPhoneQuery, phone);
+      const person = parsePersonValues(values);
+      if (person.phone !== null && person.phone !== confirmedPhone.current) {
+        const match = await workspace.database.runQuery(personByPhoneQuery, person.phone);
         setDuplicate(match);
         if (match) return false;
       }
-      const person = {
-        firstName: values.firstName.trim(),
-        lastName: trimToNull(values.lastName),
-        phone,
-        socialHandle: trimToNull(values.socialHandle),
-        pinnedNote: trimToNull(values.pinnedNote),
-      };
-      return { ...person, id: await capturePerson(workspace, person, values.step) };
+      return { ...person, id: await capturePerson(workspace, person, findStep(values.stepId)) };
     },
     onSaved(person) {
-      navigateBack();
-      showSnackbar(t('saved', { name: formatFullName(person) }), {
-        label: t('common:actions.open'),
-        onPress: () => router.push(hrefs.person(person.id)),
-      });
+      const message = t('saved', { name: formatFullName(person) });
+      if (destination.current === 'personEdit') {
+        router.replace(hrefs.personEdit(person.id));
+        showSnackbar(message);
+      } else {
+        navigateBack();
+        showSnackbar(message, {
+          label: t('common:actions.open'),
+          onPress: () => router.push(hrefs.person(person.id)),
+        });
+      }
     },
   });
 
+  const submitForm = (nextDestination: Destination) => {
+    destination.current = nextDestination;
+    form.submit();
+  };
+
   return {
-    form,
+    form: { ...form, submit: () => submitForm('previousScreen') },
+    step: findStep(form.values.stepId),
     duplicate,
+    addDetails: () => submitForm('personEdit'),
     closeDuplicate: () => setDuplicate(null),
     createDuplicate: () => {
       confirmedPhone.current = duplicate?.phone ?? null;

@@ -1,53 +1,43 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Heading } from '../../components/layout/Heading';
 import { ListContent } from '../../components/layout/ListContent';
 import { TabScreen } from '../../components/layout/TabScreen';
-import { PersonAvatar } from '../../components/people/PersonAvatar';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { MagnifyingGlassIcon, UsersIcon } from '../../components/ui/icons';
-import { Row } from '../../components/ui/Row';
-import { SearchField } from '../../components/ui/SearchField';
-import { peopleQuery } from '../../db/queries/peopleSearch';
-import { formatFullName } from '../../domain/names';
-import { formatPhoneNumber } from '../../domain/phoneNumbers';
-import { useDeviceRegion } from '../../hooks/useDeviceRegion';
-import { usePagedQuery } from '../../hooks/useLocalQuery';
+import { PersonRow } from '../../components/people/PersonRow';
+import { CheckMark } from '../../components/ui/CheckMark';
+import type { RowProps } from '../../components/ui/Row';
 import { hrefs } from '../../navigation/hrefs';
+import { PeopleEmptyState } from './PeopleEmptyState';
+import { PeopleHeader } from './PeopleHeader';
+import { SelectionBar } from './SelectionBar';
+import { usePeopleList } from './usePeopleList';
+import { usePeopleSelection } from './usePeopleSelection';
 
 export function PeopleScreen() {
-  const { t } = useTranslation(['people', 'common']);
-  const [search, setSearch] = useState('');
-  const people = usePagedQuery(peopleQuery, { search, region: useDeviceRegion() });
+  const list = usePeopleList();
+  const selection = usePeopleSelection(list.criteria);
+
+  const getRowProps = (personId: string): Partial<RowProps> => {
+    const togglePerson = () => selection.togglePerson(personId);
+    if (!selection.isActive)
+      return { onPress: () => router.navigate(hrefs.person(personId)), onLongPress: togglePerson };
+    const isSelected = selection.personIds.includes(personId);
+    return {
+      role: 'checkbox',
+      'aria-checked': isSelected,
+      trailing: <CheckMark checked={isSelected} />,
+      onPress: togglePerson,
+      // Without it, releasing the long press that started the selection would count as a press.
+      onLongPress: togglePerson,
+    };
+  };
+
   return (
-    <TabScreen>
+    <TabScreen footer={selection.isActive && <SelectionBar selection={selection} />}>
       <ListContent
-        result={people}
-        header={
-          <>
-            <Heading title={t('common:navigation.people')} />
-            <SearchField label={t('search')} value={search} onChangeText={setSearch} />
-          </>
-        }
-        emptyState={
-          search ? (
-            <EmptyState
-              icon={MagnifyingGlassIcon}
-              title={t('common:states.noMatches')}
-              message={t('noMatchesMessage')}
-            />
-          ) : (
-            <EmptyState icon={UsersIcon} title={t('emptyTitle')} message={t('emptyMessage')} />
-          )
-        }
+        result={list.people}
+        header={<PeopleHeader list={list} selection={selection} />}
+        emptyState={<PeopleEmptyState list={list} />}
         renderItem={person => (
-          <Row
-            leading={<PersonAvatar person={person} />}
-            title={formatFullName(person)}
-            subtitle={person.phone ? formatPhoneNumber(person.phone) : undefined}
-            onPress={() => router.navigate(hrefs.person(person.id))}
-          />
+          <PersonRow person={person} search={list.criteria.search} {...getRowProps(person.id)} />
         )}
       />
     </TabScreen>

@@ -1,0 +1,1 @@
+export { PersonEditScreen as default } from '../../../../screens/personEdit/PersonEditScreen';

@@ -1,0 +1,1 @@
+export { ClassificationsScreen as default } from '../../../../screens/classifications/ClassificationsScreen';
