@@ -18,6 +18,8 @@ interface StoredRow {
  * last-writer-wins, and neither scope nor validation.
  */
 export class InMemorySyncServer {
+  /** The largest number of rows in one pull. */
+  pageSize = 5_000;
   private readonly rows = new Map<string, StoredRow>();
   private readonly appliedMutationIds = new Set<string>();
   private lastVersion = 0;
@@ -40,10 +42,8 @@ export class InMemorySyncServer {
     for (const row of rows) this.mergeFields(table, row, Date.now());
   }
 
-  listRows<Name extends SyncedTableName>(table: Name, sinceVersion = 0): SyncedRow<Name>[] {
-    return this.listChanges(sinceVersion)
-      .filter(row => row.table === table && !row.fields.deleted)
-      .map(row => row.fields as SyncedRow<Name>);
+  listRows<Name extends SyncedTableName>(table: Name): SyncedRow<Name>[] {
+    return pickLiveRows([...this.rows.values()], table);
   }
 
   private pushMutations(mutations: ApiSchemas['Mutation'][]): ApiSchemas['PushResponse'] {
@@ -64,24 +64,22 @@ export class InMemorySyncServer {
   }
 
   private pullChanges(cursor: string | null) {
-    const sinceVersion = Number(cursor);
+    const page = [...this.rows.values()]
+      .filter(row => row.rowVersion > Number(cursor))
+      .sort((left, right) => left.rowVersion - right.rowVersion)
+      .slice(0, this.pageSize);
+    const endVersion = page.at(-1)?.rowVersion ?? this.lastVersion;
     return {
-      changes: Object.fromEntries(
-        SYNCED_TABLE_NAMES.map(name => [name, this.listRows(name, sinceVersion)]),
-      ),
-      removals: this.listChanges(sinceVersion)
+      changes: Object.fromEntries(SYNCED_TABLE_NAMES.map(name => [name, pickLiveRows(page, name)])),
+      removals: page
         .filter(row => row.fields.deleted)
         .map(row => ({ table: row.table, id: row.fields.id })),
-      cursor: String(this.lastVersion),
-      hasMore: false,
+      cursor: String(endVersion),
+      hasMore: endVersion < this.lastVersion,
       resetRequired: false,
-      progress: 1,
+      progress: endVersion / this.lastVersion,
       serverTime: new Date().toISOString(),
     };
-  }
-
-  private listChanges(sinceVersion: number): StoredRow[] {
-    return [...this.rows.values()].filter(row => row.rowVersion > sinceVersion);
   }
 
   private mergeFields(table: string, fields: MutationFields, timeMs: number): void {
@@ -99,4 +97,13 @@ export class InMemorySyncServer {
     this.lastVersion += 1;
     this.rows.set(fields.id, { ...row, rowVersion: this.lastVersion });
   }
+}
+
+function pickLiveRows<Name extends SyncedTableName>(
+  rows: StoredRow[],
+  table: Name,
+): SyncedRow<Name>[] {
+  return rows
+    .filter(row => row.table === table && !row.fields.deleted)
+    .map(row => row.fields as SyncedRow<Name>);
 }

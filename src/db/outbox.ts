@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, max } from 'drizzle-orm';
 import type { Db } from './database';
 import { applyMutation } from './rows';
 import { outbox } from './schema';
@@ -15,11 +15,9 @@ export function listPendingMutations(db: Db, limit = -1): Promise<OutboxEntry[]>
 
 export async function findNewestPendingTime(db: Db): Promise<string | null> {
   const [newest] = await db
-    .select({ clientTime: outbox.clientTime })
+    .select({ clientTime: max(outbox.clientTime) })
     .from(outbox)
-    .where(isPending)
-    .orderBy(desc(outbox.sequence))
-    .limit(1);
+    .where(isPending);
   return newest?.clientTime ?? null;
 }
 

@@ -1,5 +1,6 @@
-/** Network faults for `FakeNetwork.interceptor`. Each affects only the requests to one path. */
+/** Network faults for `FakeNetwork.interceptor`. */
 import type { Interceptor } from '../../dev/adapters/network';
+import type { ApiSchemas } from '../services/api/types';
 import type { TestDevice } from './TestDevice';
 
 export const PUSH_PATH = '/sync/push';
@@ -22,6 +23,28 @@ export function duplicateRequest(path: string): Interceptor {
   return interceptPath(path, async (_request, forward) => {
     await (await forward()).text();
     return forward();
+  });
+}
+
+/** Forwards the first `count` requests, and loses the others. */
+export function loseRequestsAfter(path: string, count: number): Interceptor {
+  let requestCount = 0;
+  return interceptPath(path, (request, forward) => {
+    requestCount += 1;
+    return requestCount <= count ? forward() : loseRequest(path)(request, forward);
+  });
+}
+
+/** Answers every request, whatever its path, with an error of the API. */
+export function answerWithError(status: number, code: string): Interceptor {
+  return async () => Response.json({ code }, { status });
+}
+
+export function rejectMutations(statusCode: number, errorCode: string): Interceptor {
+  return interceptPath(PUSH_PATH, async request => {
+    const { mutations } = (await request.json()) as ApiSchemas['PushRequest'];
+    const results = mutations.map(({ id }) => ({ id, statusCode, errorCode }));
+    return Response.json({ results, serverTime: new Date().toISOString() });
   });
 }
 

@@ -1,21 +1,17 @@
-import { useTranslation } from 'react-i18next';
-import { reportSave } from '../../components/feedback';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
-import { Banner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
-import { useSessionService } from '../../hooks/useAppContext';
-import { translateErrorCode } from '../../i18n/errors';
+import { UnsentChangeList } from '../../components/sync/UnsentChangeList';
+import { Snackbar } from '../../components/ui/Snackbar';
+import { WorkspaceProvider } from '../../navigation/WorkspaceProvider';
+import { NoMembershipNotice } from './NoMembershipNotice';
 
+/** All that a deactivated member can open: why, and what they wrote that was never sent. */
 export function NoMembershipScreen() {
-  const { t } = useTranslation('auth');
-  const sessionService = useSessionService();
   return (
-    <Screen>
-      <ScrollContent>
-        <Banner tone="warning" message={translateErrorCode('no_membership')} />
-        <Button label={t('signIn')} onPress={() => reportSave(sessionService.leaveSession())} />
-      </ScrollContent>
-    </Screen>
+    <WorkspaceProvider>
+      <Screen>
+        <UnsentChangeList header={<NoMembershipNotice />} />
+      </Screen>
+      <Snackbar />
+    </WorkspaceProvider>
   );
 }

@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
+import { commitAction } from '../../db/action';
 import type { Db } from '../../db/database';
 import {
   deleteRejectedAction,
   findNewestPendingTime,
   requeueRejectedActions,
 } from '../../db/outbox';
+import { writeUploadDiscards } from '../../db/repositories/uploads';
 import { getSyncState } from '../../db/syncState';
 import type { Connection } from '../../domain/syncBadge';
 import { createSyncStore } from '../../stores/syncStore';
@@ -48,11 +50,15 @@ export class SyncService {
   /** Sends rejected actions again, by default all. Their rows return with the pull if accepted. */
   async retryActions(actionIds?: string[]): Promise<void> {
     await this.writeBetweenCycles(db => requeueRejectedActions(db, actionIds));
-    await this.synchronizeIfBehind();
+    await this.synchronize();
   }
 
+  /** Deletes the rejected mutations of an action, and gives up its file. */
   async discardAction(actionId: string): Promise<void> {
-    await this.context.database.write(db => deleteRejectedAction(db, actionId));
+    await commitAction(this.context, async action => {
+      await writeUploadDiscards(action, upload => upload.actionId === actionId);
+      await deleteRejectedAction(action.db, actionId);
+    });
     await this.context.database.truncateLog();
   }
 
