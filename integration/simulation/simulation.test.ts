@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { synchronizeInOrder } from '../support/devices';
 import { expectConvergence } from '../support/views';
 import { EVENTS } from './events';
 import { expectNoLostNote, expectNoRowOutOfScope } from './invariants';
@@ -39,10 +40,9 @@ const commandsArbitrary = fc.array(commandArbitrary, {
 });
 
 /** The first round delivers every outbox, and the second what the later devices pushed. */
-async function synchronizeAll(participants) {
-  for (const { device } of [...participants, ...participants]) {
-    expect(await device.synchronize()).toBe(true);
-  }
+function synchronizeAll(participants) {
+  const devices = participants.map(({ device }) => device);
+  return synchronizeInOrder(...devices, ...devices);
 }
 
 async function runCommands(participants, commands) {

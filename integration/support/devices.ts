@@ -1,6 +1,7 @@
 import { getTestServer, type Login } from '../../dev/testServer';
 import { nativeTransport } from '../../src/adapters/native/transport';
 import { TestDevice, type TestDeviceOptions } from '../../src/test/TestDevice';
+import { waitUntil } from '../../src/test/waitUntil';
 
 type Options = Partial<TestDeviceOptions>;
 
@@ -31,4 +32,14 @@ export async function startDevice(login: Login, options?: Options): Promise<Test
 export async function signInAndSynchronize(device: TestDevice, login: Login): Promise<void> {
   await device.sessionService.signIn(login.email, login.password);
   await device.synchronize();
+}
+
+export async function synchronizeInOrder(...devices: TestDevice[]): Promise<void> {
+  for (const device of devices) expect(await device.synchronize()).toBe(true);
+}
+
+/** Ensures that the server's next timestamp is later than every unsent write of `device`. */
+export async function waitUntilWritesArePast(device: TestDevice): Promise<void> {
+  const timesMs = (await device.listOutbox()).map(entry => Date.parse(entry.clientTime));
+  await waitUntil(() => expect(Date.now()).toBeGreaterThan(Math.max(...timesMs)));
 }
