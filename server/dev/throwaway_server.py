@@ -21,7 +21,12 @@ from sqlalchemy.orm import Session
 
 from alongside.auth.device_sessions import issue_tokens, start_device_session
 from alongside.auth.schemas import Tokens
-from alongside.dependencies import DatabaseDependency, MailerDependency, SessionDependency, SettingsDependency
+from alongside.dependencies import (
+    DatabaseDependency,
+    MailerDependency,
+    SessionDependency,
+    SettingsDependency,
+)
 from alongside.mail import Mail
 from alongside.models import Note, Role
 from alongside.schemas import ApiModel

@@ -1,4 +1,4 @@
-from tests.member_client import build_mutation
+from tests.member_client import build_mutation, build_time
 from tests.sync.factories import (
     ACCEPTED,
     SCOPED_TABLES,
@@ -116,3 +116,13 @@ def test_second_deletion_is_accepted(leader, staff):
     leader.delete_row("people", person_id)
 
     assert get_outcome(staff.push_mutation("people", "delete", id=person_id)) == ACCEPTED
+
+
+def test_author_of_a_losing_deletion_pulls_the_full_history_again(leader):
+    rows = create_linked_rows(leader)
+    cursor = leader.get_cursor()
+
+    leader.push_mutation("people", "delete", build_time(days=-1), id=rows["people"]["id"])
+
+    expected_ids = [rows[table]["id"] for table in SCOPED_TABLES]
+    assert list_row_ids(leader.pull_page(cursor)) == expected_ids

@@ -30,6 +30,12 @@ class PersonRules(TableRules[PersonRow]):
             # The photo lost to a later one, so no row will ever reference its file.
             discard_media_file(self.writer.session, photo_key)
 
+    def delete_row(self, row_id: UUID) -> None:
+        super().delete_row(row_id)
+        if not self.writer.get_row(PersonRow, row_id).deleted:
+            # The deletion lost to a restoration, but its device has already deleted the timeline.
+            self.writer.republish_person_rows(row_id)
+
     def get_default_values(self, values: dict[str, Any]) -> dict[str, Any]:
         return {
             "assignee_id": self.actor.member_id,
