@@ -31,6 +31,8 @@ describe('calling and messaging', () => {
   test('a double tap opens the dialer once', async () => {
     const { device } = await renderPerson();
     const button = await screen.findByRole('button', { name: 'Call' });
+    // Offline and with a stopped clock, no time passes between the taps.
+    device.adapters.network.setAirplaneMode(true);
     const now = new Date();
     device.adapters.clock.now = () => now;
 
@@ -80,7 +82,7 @@ describe('calling and messaging', () => {
     expect(await screen.findByText(CALL_PROMPT)).toBeOnTheScreen();
   });
 
-  test('dismissing the prompt keeps the call and ends the asking', async () => {
+  test('dismissing the prompt keeps the call, which then awaits no outcome', async () => {
     const { device } = await renderPerson();
     await pressControl('Call');
 

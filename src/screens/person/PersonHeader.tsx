@@ -20,6 +20,7 @@ import { deletePerson } from '../../db/repositories/people';
 import type { Person } from '../../db/tables';
 import { formatFullName } from '../../domain/names';
 import { useMembership, useWorkspace } from '../../hooks/useWorkspace';
+import { translateExportError } from '../../i18n/exportErrors';
 import { hrefs } from '../../navigation/hrefs';
 import { navigateBack } from '../../navigation/navigateBack';
 import { sharePersonExport } from '../../services/export/shareExport';
@@ -34,7 +35,12 @@ export function PersonHeader({ person }: { person: Person }) {
   const closeOverlay = () => setOverlay(null);
   const name = formatFullName(person);
 
-  const deleteAndLeave = () =>
+  const exportPerson = () => {
+    sharePersonExport(workspace, person.id).catch((error: unknown) =>
+      showSnackbar(translateExportError(error)),
+    );
+  };
+  const confirmDeletion = () =>
     reportSave(deletePerson(workspace, person.id), () => {
       navigateBack();
       showSnackbar(t('delete.done', { name }));
@@ -50,7 +56,7 @@ export function PersonHeader({ person }: { person: Person }) {
     isManager && {
       label: t('export'),
       icon: ExportIcon,
-      onPress: () => reportSave(sharePersonExport(workspace, person.id)),
+      onPress: exportPerson,
     },
     isManager && {
       label: t('common:actions.delete'),
@@ -89,7 +95,7 @@ export function PersonHeader({ person }: { person: Person }) {
           message={t('delete.message')}
           confirmLabel={t('common:actions.delete')}
           destructive
-          onConfirm={deleteAndLeave}
+          onConfirm={confirmDeletion}
           onClose={closeOverlay}
         />
       )}

@@ -34,6 +34,15 @@ test('Church isolation', async () => {
   expect(screen.queryByRole('button', { name: 'Add note' })).toBeNull();
 });
 
+test('a new task opens with this person chosen', async () => {
+  await renderPerson();
+
+  await pressControl('Add');
+  await pressControl('Add task');
+
+  expect(await screen.findByRole('button', { name: 'Person, Anna' })).toBeVisible();
+});
+
 describe('the overview', () => {
   test('shows what to know before the next call', async () => {
     await renderPerson({

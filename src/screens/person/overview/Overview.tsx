@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { UploadStatus } from '../../../components/media/UploadStatus';
+import { usePhotoUpload } from '../../../components/media/useMedia';
 import { PersonAvatar } from '../../../components/people/PersonAvatar';
 import { Badge } from '../../../components/ui/Badge';
 import { Flex } from '../../../components/ui/Flex';
@@ -11,6 +13,7 @@ import { findSnoozeEnd } from '../../../domain/snooze';
 import { useToday } from '../../../hooks/useCurrentTime';
 import { useMembers } from '../../../hooks/useMembers';
 import { formatDate } from '../../../i18n/dates';
+import { findFailureCode } from '../../../services/media/uploadSchedule';
 import type { OpenFormProps } from '../forms/PersonFormSheet';
 import { Details } from './Details';
 import { PinnedNoteCard } from './PinnedNoteCard';
@@ -42,6 +45,7 @@ function Identity({ person }: { person: Person }) {
   const { t } = useTranslation(['person', 'followUp']);
   const today = useToday();
   const { activeMembers, getAssigneeName } = useMembers();
+  const photoUpload = usePhotoUpload(person.id);
   const name = formatFullName(person);
   const isAssigned = activeMembers.some(({ id }) => id === person.assigneeId);
   const assigneeName = getAssigneeName(person.assigneeId);
@@ -56,6 +60,11 @@ function Identity({ person }: { person: Person }) {
         <Text variant="metadata" color="textSecondary">
           {isAssigned ? t('followedBy', { name: assigneeName }) : assigneeName}
         </Text>
+        {photoUpload && findFailureCode(photoUpload) !== null && (
+          <Flex row>
+            <UploadStatus upload={photoUpload} />
+          </Flex>
+        )}
         {snoozeEnd && (
           <Badge
             icon={BellZIcon}
