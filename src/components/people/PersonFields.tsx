@@ -1,9 +1,9 @@
-import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormTextField } from '../form/FormTextField';
 import { PhoneField } from '../form/PhoneField';
 import type { Form } from '../form/useForm';
+import { useNextField } from '../form/useNextField';
 import { Flex } from '../ui/Flex';
 import type { PersonValues } from './personForm';
 import { SocialNetworkField } from './SocialNetworkField';
@@ -19,12 +19,7 @@ interface PersonFieldsProps<Values> {
 const MIN_NAME_FIELD_WIDTH = 130;
 
 /** Autofill is off because it would offer the member's own details, not the person's. */
-const CHAINED_FIELD_PROPS = {
-  autoComplete: 'off',
-  autoCorrect: false,
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-} as const;
+const NO_SUGGESTION_PROPS = { autoComplete: 'off', autoCorrect: false } as const;
 
 /** The fields that Quick capture and Person edit share. The return key moves through them. */
 export function PersonFields<Values extends PersonValues>({
@@ -33,11 +28,11 @@ export function PersonFields<Values extends PersonValues>({
   showsEmail,
 }: PersonFieldsProps<Values>) {
   const { t } = useTranslation(['common', 'people']);
-  const lastNameInput = useRef<ComponentRef<typeof TextInput>>(null);
-  const phoneInput = useRef<ComponentRef<typeof TextInput>>(null);
-  const emailInput = useRef<ComponentRef<typeof TextInput>>(null);
-  const socialHandleInput = useRef<ComponentRef<typeof TextInput>>(null);
-  const pinnedNoteInput = useRef<ComponentRef<typeof TextInput>>(null);
+  const [lastNameRef, toLastNameProps] = useNextField();
+  const [phoneRef, toPhoneProps] = useNextField();
+  const [emailRef, toEmailProps] = useNextField();
+  const [socialHandleRef, toSocialHandleProps] = useNextField();
+  const [pinnedNoteRef, toPinnedNoteProps] = useNextField();
   const { fontScale } = useWindowDimensions();
   const nameStyle = { flexBasis: MIN_NAME_FIELD_WIDTH * fontScale, flexGrow: 1, flexShrink: 1 };
 
@@ -46,57 +41,56 @@ export function PersonFields<Values extends PersonValues>({
       <Flex row wrap gap="md" align="flex-start">
         <View style={nameStyle}>
           <FormTextField
-            {...CHAINED_FIELD_PROPS}
+            {...NO_SUGGESTION_PROPS}
             form={form}
             name="firstName"
             label={t('fields.firstName')}
             autoFocus={autoFocus}
             autoCapitalize="words"
-            onSubmitEditing={() => lastNameInput.current?.focus()}
+            {...toLastNameProps}
           />
         </View>
         <View style={nameStyle}>
           <FormTextField
-            {...CHAINED_FIELD_PROPS}
-            ref={lastNameInput}
+            {...NO_SUGGESTION_PROPS}
+            ref={lastNameRef}
             form={form}
             name="lastName"
             label={t('fields.lastName')}
             autoCapitalize="words"
-            onSubmitEditing={() => phoneInput.current?.focus()}
+            {...toPhoneProps}
           />
         </View>
       </Flex>
       <PhoneField
-        {...CHAINED_FIELD_PROPS}
-        ref={phoneInput}
+        ref={phoneRef}
         form={form}
         // The iOS phone pad has no return key. The button above it is in English by default.
         inputAccessoryViewButtonLabel={t('people:form.nextField')}
-        onSubmitEditing={() => (showsEmail ? emailInput : socialHandleInput).current?.focus()}
+        {...(showsEmail ? toEmailProps : toSocialHandleProps)}
       />
       {showsEmail && (
         <FormTextField
-          {...CHAINED_FIELD_PROPS}
-          ref={emailInput}
+          {...NO_SUGGESTION_PROPS}
+          ref={emailRef}
           form={form}
           name="email"
           label={t('fields.email')}
           inputMode="email"
           autoCapitalize="none"
-          onSubmitEditing={() => socialHandleInput.current?.focus()}
+          {...toSocialHandleProps}
         />
       )}
       <FormTextField
-        {...CHAINED_FIELD_PROPS}
-        ref={socialHandleInput}
+        {...NO_SUGGESTION_PROPS}
+        ref={socialHandleRef}
         form={form}
         name="socialHandle"
         label={t('fields.socialHandle')}
         placeholder={t('people:form.socialHandlePlaceholder')}
         inputMode="email"
         autoCapitalize="none"
-        onSubmitEditing={() => pinnedNoteInput.current?.focus()}
+        {...toPinnedNoteProps}
       />
       {form.values.socialHandle !== '' && (
         <SocialNetworkField
@@ -105,7 +99,7 @@ export function PersonFields<Values extends PersonValues>({
         />
       )}
       <FormTextField
-        ref={pinnedNoteInput}
+        ref={pinnedNoteRef}
         form={form}
         name="pinnedNote"
         label={t('fields.pinnedNote')}

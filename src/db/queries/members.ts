@@ -1,6 +1,4 @@
-import { count, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import type { Db } from '../database';
+import { count } from 'drizzle-orm';
 import { members, people } from '../schema';
 import type { Member } from '../tables';
 import { defineQuery } from './defineQuery';
@@ -29,9 +27,3 @@ export const memberLoadsQuery = defineQuery(
     }));
   },
 );
-
-/** Matches the rows whose `assigneeId` is null or names an inactive member. */
-export function buildUnassignedCondition(db: Db, assigneeId: SQLiteColumn): SQL | undefined {
-  const inactiveIds = db.select({ id: members.id }).from(members).where(eq(members.active, false));
-  return or(isNull(assigneeId), inArray(assigneeId, inactiveIds));
-}

@@ -3,8 +3,8 @@ import { normalizePhoneNumber, type Region } from '../../domain/phoneNumbers';
 import { extractPhoneDigits, splitSearchWords } from '../../domain/searchText';
 import type { Db } from '../database';
 import { enrollments, members, people, pipelines, steps } from '../schema';
+import { buildUnassignedCondition } from './assigneeScope';
 import { defineQuery, type PageParams } from './defineQuery';
-import { buildUnassignedCondition } from './members';
 import { personSummaryColumns, type PersonSummary } from './people';
 
 /** A person must match every filter that is not undefined. */

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Heading } from '../../components/layout/Heading';
+import { ActionHeading } from '../../components/layout/ActionHeading';
+import { Chip } from '../../components/ui/Chip';
 import { AddressBookIcon, CheckCircleIcon } from '../../components/ui/icons';
 import { SearchField } from '../../components/ui/SearchField';
 import { TextButton } from '../../components/ui/TextButton';
@@ -22,20 +23,19 @@ export function PeopleHeader({ list, selection }: PeopleHeaderProps) {
   const showsCount = !isEmpty && matchCount !== undefined;
   return (
     <>
-      <Heading
+      <ActionHeading
         title={t('common:navigation.people')}
         subtitle={showsCount ? t('personCount', { count: matchCount }) : undefined}
       >
         {!isEmpty && (
-          <TextButton
+          <Chip
             label={t('import')}
             aria-label={t('importContacts')}
             icon={AddressBookIcon}
             onPress={() => router.navigate(hrefs.importContacts)}
-            style={styles.trailingButton}
           />
         )}
-      </Heading>
+      </ActionHeading>
       <SearchField label={t('search')} value={criteria.search} onChangeText={list.setSearch} />
       {!isEmpty && (
         <FilterBar list={list}>
@@ -44,7 +44,7 @@ export function PeopleHeader({ list, selection }: PeopleHeaderProps) {
             icon={CheckCircleIcon}
             disabled={matchCount === 0}
             onPress={selection.isActive ? selection.selectAll : selection.startSelection}
-            style={styles.trailingButton}
+            style={styles.selectButton}
           />
         </FilterBar>
       )}
@@ -52,4 +52,4 @@ export function PeopleHeader({ list, selection }: PeopleHeaderProps) {
   );
 }
 
-const styles = StyleSheet.create({ trailingButton: { marginRight: -spacing.md } });
+const styles = StyleSheet.create({ selectButton: { marginRight: -spacing.md } });
