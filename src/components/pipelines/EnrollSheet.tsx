@@ -5,6 +5,9 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { reportSave } from '../feedback';
 import { OptionSheet } from '../ui/OptionSheet';
+import { QueryErrorSheet } from '../ui/QueryErrorSheet';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 
 interface EnrollSheetProps {
   personIds: string[];
@@ -22,17 +25,26 @@ export function EnrollSheet({
 }: EnrollSheetProps) {
   const { t } = useTranslation('pipelines');
   const workspace = useWorkspace();
-  const { data: pipelines = [] } = useLocalQuery(openPipelinesQuery);
-  const options = pipelines
+  const pipelines = useLocalQuery(openPipelinesQuery);
+  const sheetProps = { title: t('enroll'), onClose };
+  if (!pipelines.data) return <QueryErrorSheet {...sheetProps} query={pipelines} />;
+
+  const options = pipelines.data
     .filter(({ id }) => !excludedPipelineIds.includes(id))
     .flatMap(({ name, steps }) =>
       steps.map(step => ({ step, value: step.id, label: step.name, description: name })),
     );
+  if (options.length === 0) {
+    return (
+      <Sheet {...sheetProps}>
+        <Text color="textSecondary">{t('noOpenPipeline')}</Text>
+      </Sheet>
+    );
+  }
+
   const enrollInStep = (stepId: string) => {
     const option = options.find(({ value }) => value === stepId);
     if (option) reportSave(enrollPeople(workspace, personIds, option.step), onEnrolled);
   };
-  return (
-    <OptionSheet title={t('enroll')} options={options} onSelect={enrollInStep} onClose={onClose} />
-  );
+  return <OptionSheet {...sheetProps} options={options} onSelect={enrollInStep} />;
 }
