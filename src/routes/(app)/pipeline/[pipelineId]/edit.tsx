@@ -1,0 +1,1 @@
+export { PipelineEditScreen as default } from '../../../../screens/pipelineEdit/PipelineEditScreen';

@@ -1,0 +1,1 @@
+export { NewPipelineScreen as default } from '../../../screens/pipelineEdit/NewPipelineScreen';
