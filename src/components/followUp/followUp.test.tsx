@@ -60,6 +60,18 @@ describe('calling and messaging', () => {
     ]);
   });
 
+  test('from Today, a call with its outcome and a follow-up takes three taps', async () => {
+    const { device } = await renderApp({ rows: { people: [anna] } });
+
+    await pressControl('Call Anna');
+    await pressControl('Reached', 'radio');
+    await pressControl('Next week');
+
+    await screen.findByText(/Follow-up set for/);
+    expect(await device.listRows('interactions')).toMatchObject([{ callOutcome: 'reached' }]);
+    expect(await device.listRows('tasks')).toHaveLength(1);
+  });
+
   test('the outcome is asked for on return from the dialer', async () => {
     const { device } = await renderPerson();
     const { appState, links } = device.adapters;
