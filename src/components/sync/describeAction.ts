@@ -32,17 +32,16 @@ export function describeAction(
   { entries, personCount }: UnsentAction,
   today: string,
 ): ActionDescription {
-  const { subject, clientTime } = entries[0];
-  const kind = t(`changes.${getChangeKind(entries[0])}`, { ns: 'sync' });
+  const [entry] = entries;
+  const kind = t(`changes.${getChangeKind(entry)}`, { ns: 'sync' });
+  const subject =
+    personCount > 1
+      ? t('subjectAndOthers', { ns: 'sync', subject: entry.subject, count: personCount - 1 })
+      : entry.subject;
   return {
-    subject:
-      personCount > 1
-        ? t('subjectAndOthers', { ns: 'sync', subject, count: personCount - 1 })
-        : subject,
-    summary: `${kind} · ${formatDayAndTime(clientTime, today)}`,
-    writtenTexts: entries
-      .map(({ fields }) => formatWrittenText(fields))
-      .filter(text => text !== '' && text !== subject),
+    subject,
+    summary: `${kind} · ${formatDayAndTime(entry.clientTime, today)}`,
+    writtenTexts: entries.map(({ fields }) => formatWrittenText(fields, subject)).filter(Boolean),
   };
 }
 
@@ -52,11 +51,11 @@ export function describeRejection({ entries: [{ errorCode }] }: UnsentAction): s
     : translateErrorCode(errorCode ?? '');
 }
 
-function formatWrittenText(fields: MutationFields): string {
+function formatWrittenText(fields: MutationFields, subject: string): string {
   const pickTexts = (names: string[]) =>
     names.map(name => fields[name]).filter(value => typeof value === 'string');
   return [pickTexts(['firstName', 'lastName']).join(' '), ...pickTexts(TEXT_FIELDS)]
-    .filter(text => text !== '')
+    .filter(text => text !== '' && text !== subject)
     .join('\n');
 }
 
