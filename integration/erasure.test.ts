@@ -3,7 +3,12 @@ import { commitAction } from '../src/db/action';
 import { addNote } from '../src/db/repositories/notes';
 import { capturePerson, updatePerson } from '../src/db/repositories/people';
 import { buildTask } from '../src/test/factories';
-import { loseRequest, PULL_PATH, synchronizeWith } from '../src/test/interceptors';
+import {
+  loseRequest,
+  PULL_PATH,
+  runBeforeResponse,
+  synchronizeWith,
+} from '../src/test/interceptors';
 import { createChurch, erasePerson } from './support/churches';
 import { startDevice } from './support/devices';
 import { fetchServerView } from './support/views';
@@ -13,6 +18,10 @@ const NAME = 'Zebedee';
 /** The search column holds the name in lower case. */
 function listFilesWithName(device) {
   return device.listFilesContaining(NAME.slice(1));
+}
+
+function moveTask(device, taskId, personId) {
+  return commitAction(device.workspace, action => action.updateRow('tasks', taskId, { personId }));
 }
 
 async function createDeviceWithOfflineEdits() {
@@ -63,12 +72,27 @@ test('an erased task that was moved offline does not purge its new person', asyn
   const device = await startDevice(leader);
   const otherPersonId = await capturePerson(device.workspace, { firstName: 'Tom' });
   await device.synchronize();
-  await commitAction(device.workspace, action =>
-    action.updateRow('tasks', task.id, { personId: otherPersonId }),
-  );
+  await moveTask(device, task.id, otherPersonId);
 
   await erasePerson(leader, personId);
   await device.synchronize();
 
   expect(await device.listRows('people')).toMatchObject([{ firstName: 'Tom' }]);
+});
+
+test('a task that is moved to a person while their erasure is being pulled comes back', async () => {
+  const { leader, personId } = await createChurch({ firstName: NAME });
+  const task = buildTask({ assigneeId: leader.memberId });
+  await pushRows(leader, 'create', 'tasks', [task]);
+  const device = await startDevice(leader);
+  await erasePerson(leader, personId);
+
+  await synchronizeWith(
+    device,
+    runBeforeResponse(PULL_PATH, () => moveTask(device, task.id, personId)),
+  );
+  expect(listFilesWithName(device)).toEqual([]);
+  await device.synchronize();
+
+  expect(await device.listRows('tasks')).toMatchObject([{ id: task.id, personId: null }]);
 });
