@@ -95,5 +95,5 @@ test('clearing an ended session leaves the reminders of the member who is signed
 
   await device.sessionService.checkEndedSessions();
 
-  expect(await device.adapters.notifications.listReminders()).toHaveLength(1);
+  expect(await device.adapters.notifications.listScheduledReminders()).toHaveLength(1);
 });
