@@ -1,31 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  BriefcaseIcon,
-  ChurchIcon,
-  ExportIcon,
-  HouseIcon,
-  TagIcon,
-  UsersThreeIcon,
-} from '../../components/ui/icons';
+import { CLASSIFICATION_ICONS } from '../../components/people/classificationOptions';
+import { ChurchIcon, ExportIcon, UsersThreeIcon } from '../../components/ui/icons';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { Row } from '../../components/ui/Row';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { CLASSIFICATION_TABLE_NAMES } from '../../db/queries/classifications';
 import { fieldLimits } from '../../domain/fieldLimits.generated';
 import { useMembership, useWorkspace } from '../../hooks/useWorkspace';
 import { hrefs } from '../../navigation/hrefs';
 import { renameChurch } from '../../services/account/team';
 import { NameSheet } from './NameSheet';
 
-const CLASSIFICATION_LINKS = [
-  { table: 'categories', icon: TagIcon },
-  { table: 'homeGroups', icon: HouseIcon },
-  { table: 'departments', icon: BriefcaseIcon },
-] as const;
-
 export function ChurchSection() {
-  const { t } = useTranslation(['settings', 'team']);
+  const { t } = useTranslation(['settings', 'classifications', 'team']);
   const workspace = useWorkspace();
   const { churchName } = useMembership();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -33,11 +22,11 @@ export function ChurchSection() {
     <View>
       <SectionHeader title={t('sections.church')} />
       <LinkRow icon={UsersThreeIcon} title={t('team:title')} href={hrefs.team} />
-      {CLASSIFICATION_LINKS.map(({ table, icon }) => (
+      {CLASSIFICATION_TABLE_NAMES.map(table => (
         <LinkRow
           key={table}
-          icon={icon}
-          title={t(`church.${table}`)}
+          icon={CLASSIFICATION_ICONS[table]}
+          title={t(`classifications:${table}.title`)}
           href={hrefs.classifications(table)}
         />
       ))}
