@@ -14,11 +14,15 @@ export const nativeSharing: Sharing = {
   async shareText(text) {
     await Share.share({ message: text });
   },
-  async shareTextFile({ fileName, format, content }) {
+  async shareTextFile({ fileName, format, writeContent }) {
     const directory = getExportDirectory();
     directory.create({ idempotent: true });
     const file = new File(directory, fileName);
-    await file.write(content);
+    file.create({ overwrite: true });
+    const handle = file.open();
+    await writeContent(text => handle.writeBytes(new TextEncoder().encode(text))).finally(() =>
+      handle.close(),
+    );
     await shareAsync(file.uri, FILE_TYPES[format]);
   },
   deleteSharedFiles() {

@@ -1,5 +1,4 @@
-import { eq } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { inArray } from 'drizzle-orm';
 import type { Db } from '../database';
 import {
   enrollments,
@@ -27,8 +26,17 @@ export const exportStatusQuery = defineQuery('exportStatus', [people, syncState]
   lastSyncedAt: (await getSyncState(db)).lastSyncedAt,
 }));
 
-/** Reads the person `personId`, or everyone in alphabetical order, with the rows they refer to. */
-export async function readExportRows(db: Db, personId?: string) {
+/** Lists everyone's id, in alphabetical order. */
+export async function listPersonIds(db: Db): Promise<string[]> {
+  const rows = await db
+    .select({ id: people.id })
+    .from(people)
+    .orderBy(people.searchName, people.id);
+  return rows.map(row => row.id);
+}
+
+/** Reads the people with `personIds` in alphabetical order, and the rows that they refer to. */
+export async function readExportRows(db: Db, personIds: string[]) {
   const namesById = new Map<string | null, string>();
   for (const tableName of NAMED_TABLE_NAMES) {
     const rows = await db.select().from(syncedTables[tableName]);
@@ -40,36 +48,29 @@ export async function readExportRows(db: Db, personId?: string) {
     people: await db
       .select()
       .from(people)
-      .where(matchPerson(people.id, personId))
+      .where(inArray(people.id, personIds))
       .orderBy(people.searchName, people.id),
     enrollments: await db
       .select()
       .from(enrollments)
-      .where(matchPerson(enrollments.personId, personId))
+      .where(inArray(enrollments.personId, personIds))
       .orderBy(enrollments.enteredStepAt),
   };
 }
 
-/** Reads the whole timeline of the person `personId`, or of everyone, with one query a table. */
-export async function readTimelineRows(db: Db, personId?: string) {
+/** Reads the whole timelines of the people with `personIds`, with one query a table. */
+export async function readTimelineRows(db: Db, personIds: string[]) {
   return {
     stepChanges: await db
       .select()
       .from(stepChanges)
-      .where(matchPerson(stepChanges.personId, personId)),
+      .where(inArray(stepChanges.personId, personIds)),
     interactions: await db
       .select()
       .from(interactions)
-      .where(matchPerson(interactions.personId, personId)),
-    notes: await db.select().from(notes).where(matchPerson(notes.personId, personId)),
-    voiceNotes: await db
-      .select()
-      .from(voiceNotes)
-      .where(matchPerson(voiceNotes.personId, personId)),
-    tasks: await db.select().from(tasks).where(matchPerson(tasks.personId, personId)),
+      .where(inArray(interactions.personId, personIds)),
+    notes: await db.select().from(notes).where(inArray(notes.personId, personIds)),
+    voiceNotes: await db.select().from(voiceNotes).where(inArray(voiceNotes.personId, personIds)),
+    tasks: await db.select().from(tasks).where(inArray(tasks.personId, personIds)),
   };
-}
-
-function matchPerson(column: SQLiteColumn, personId: string | undefined) {
-  return personId === undefined ? undefined : eq(column, personId);
 }

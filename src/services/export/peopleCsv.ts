@@ -18,8 +18,11 @@ const LIST_SEPARATOR = '; ';
 /** Papa Parse's own pattern does not match a cell that has a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
-/** Returns one row a person, after the byte order mark that makes Excel read the file as UTF-8. */
-export function formatPeopleCsv(people: ExportedPerson[]): string {
+/** The byte order mark makes Excel read the file as UTF-8. */
+export const CSV_HEADER = BYTE_ORDER_MARK + COLUMNS.join();
+
+/** Returns a row for each of `people`, each after a line break, to append to `CSV_HEADER`. */
+export function formatCsvRows(people: ExportedPerson[]): string {
   const rows = people.map(person => ({
     ...person,
     categories: person.categories.join(LIST_SEPARATOR),
@@ -28,5 +31,5 @@ export function formatPeopleCsv(people: ExportedPerson[]): string {
       .map(({ pipeline, step }) => [pipeline, step].join(':'))
       .join(LIST_SEPARATOR),
   }));
-  return BYTE_ORDER_MARK + unparse(rows, { columns: COLUMNS, escapeFormulae: FORMULA_PATTERN });
+  return `\r\n${unparse(rows, { columns: COLUMNS, header: false, escapeFormulae: FORMULA_PATTERN })}`;
 }
