@@ -94,6 +94,16 @@ test('a pulled removal of the person removes the event', async () => {
   expect(await listEvents()).toEqual([]);
 });
 
+test('a pulled removal of the person leaves no copy of the event in the database', async () => {
+  const { device, backend, listEvents } = await setUpExport();
+  backend.writeRows('people', [{ id: person.id, deleted: true }]);
+
+  await device.synchronize();
+  await listEvents();
+
+  expect(device.listFilesContaining('Anna Keller')).toEqual([]);
+});
+
 test('an edit recreates an event that the member deleted in their calendar', async () => {
   const { calendar, workspace, taskId, listEvents } = await setUpExport();
   calendar.events.clear();

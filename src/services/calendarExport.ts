@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import type { CalendarEvent } from '../adapters/calendar';
-import type { Db } from '../db/database';
 import {
   disableCalendarExports,
   listCalendarExports,
@@ -28,7 +27,10 @@ export function createCalendarExportService(context: ServiceContext): Reconciler
     }));
     // Until a pull from the beginning has ended, a missing task can still arrive.
     const obsoleteIds = lastSyncedAt === null ? [] : listObsoleteTaskIds(details);
-    if (obsoleteIds.length > 0) await database.write(db => disableCalendarExports(db, obsoleteIds));
+    if (obsoleteIds.length > 0) {
+      await database.write(db => disableCalendarExports(db, obsoleteIds));
+      await database.truncateLog();
+    }
 
     if (details.length === 0) return;
     if ((await adapters.permissions.getStatus('calendar')) !== 'granted') return;
