@@ -10,3 +10,7 @@ export function listTaskAssignees<Member extends { id: string; role: Role }>(
     ({ id, role }) => isManagerRole(role) || id === person.assigneeId || id === person.createdBy,
   );
 }
+
+export function isTaskOverdue(task: { done: boolean; dueAt: string | null }, now: string): boolean {
+  return !task.done && task.dueAt !== null && task.dueAt < now;
+}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Task } from '../../db/tables';
 import { formatLocalDate } from '../../domain/calendarDays';
 import { formatFullName, type PersonName } from '../../domain/names';
+import { isTaskOverdue } from '../../domain/tasks';
 import { useCurrentMinute } from '../../hooks/useCurrentTime';
 import { formatDay, formatDayAndTime } from '../../i18n/dates';
 import { hrefs } from '../../navigation/hrefs';
@@ -55,11 +56,12 @@ export function TaskRow({ task, person, trailingControl }: TaskRowProps) {
   );
 }
 
-function TaskStatus({ task: { done, doneAt, dueAt } }: { task: Task }) {
+function TaskStatus({ task }: { task: Task }) {
   const { t } = useTranslation('tasks');
   const now = useCurrentMinute();
   const today = formatLocalDate(now);
-  const isOverdue = !done && dueAt !== null && dueAt < now;
+  const { done, doneAt, dueAt } = task;
+  const isOverdue = isTaskOverdue(task, now);
   const parts = done
     ? [t('status.done'), doneAt && formatDay(doneAt, today)]
     : [isOverdue && t('status.overdue'), dueAt && formatDayAndTime(dueAt, today)];

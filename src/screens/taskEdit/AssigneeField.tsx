@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../components/ui/SelectField';
-import { listTaskAssignees } from '../../domain/taskAssignees';
+import { listTaskAssignees } from '../../domain/tasks';
 import { useMembers } from '../../hooks/useMembers';
 import type { TaskForm } from './useTaskForm';
 

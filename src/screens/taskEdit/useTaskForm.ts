@@ -7,7 +7,7 @@ import { taskQuery, type TaskDetail } from '../../db/queries/tasks';
 import { addTask, updateTask } from '../../db/repositories/tasks';
 import { pickChangedValues } from '../../domain/changedValues';
 import { fieldLimits } from '../../domain/fieldLimits.generated';
-import { listTaskAssignees } from '../../domain/taskAssignees';
+import { listTaskAssignees } from '../../domain/tasks';
 import { useMembers } from '../../hooks/useMembers';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { navigateBack } from '../../navigation/navigateBack';

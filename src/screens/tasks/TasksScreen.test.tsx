@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { hrefs } from '../../navigation/hrefs';
+import { resumeAppAt } from '../../test/appClock';
 import { addDaysToNow, buildMember, buildPerson, buildTask } from '../../test/factories';
 import { createSignedInDevice } from '../../test/fakeDevices';
 import { pressControl, renderApp, renderDevice } from '../../test/renderApp';
@@ -14,6 +15,18 @@ test('a done task can be reopened', async () => {
   await pressControl('Mine', 'tab');
 
   expect(await screen.findByRole('checkbox', { name: 'Call back' })).not.toBeChecked();
+});
+
+test('a task joins Overdue once its time has passed', async () => {
+  const tasks = [buildTask({ dueAt: '2027-06-05T10:00:00.000Z' })];
+  const { device } = await renderApp({ url: hrefs.tasks, rows: { tasks } });
+  resumeAppAt(device, '2027-06-05T09:00Z');
+  await pressControl('Overdue', 'tab');
+  await screen.findByText('Nothing is overdue');
+
+  resumeAppAt(device, '2027-06-05T10:01Z');
+
+  expect(await screen.findByText(/^Overdue · Today/)).toBeVisible();
 });
 
 test('a leader finds the team’s overdue tasks, also those of an inactive member', async () => {
