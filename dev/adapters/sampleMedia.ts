@@ -14,7 +14,7 @@ export function getAmplitude(timeMs: number): number {
   return (Math.sin(timeMs / 130) * Math.sin(timeMs / 710)) ** 2 * 0.4 + 0.003;
 }
 
-export function buildWav(durationMs: number): Uint8Array {
+export function buildWav(durationMs: number): Uint8Array<ArrayBuffer> {
   const sampleCount = Math.round((durationMs / 1000) * SAMPLE_RATE);
   const header = [
     [encodeText('RIFF'), encodeUint32(WAV_HEADER_LENGTH - 8 + sampleCount), encodeText('WAVE')],
@@ -49,7 +49,7 @@ function getColorIndex(x: number, y: number): number {
 }
 
 /** Draws a head and shoulders as a GIF. Consecutive values of `variant` differ in color. */
-export function drawPortrait(variant: number): Uint8Array {
+export function drawPortrait(variant: number): Uint8Array<ArrayBuffer> {
   const colorTable = Array.from({ length: 128 }, (_, index) => {
     const color = PALETTES[variant % PALETTES.length]?.[index] ?? 0;
     return [color >> 16, (color >> 8) & 0xff, color & 0xff];

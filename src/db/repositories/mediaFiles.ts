@@ -55,7 +55,7 @@ export async function saveDownload(
 
 /** Marks a file as uploaded and writes `mediaKey` to its row, unless the file was discarded. */
 export function completeUpload(context: WriteContext, id: string, mediaKey: string): Promise<void> {
-  return commitAction(context, async ({ db, id: actionId, generateId }) => {
+  return commitAction(context, async ({ db, id: actionId, time, generateId }) => {
     const file = await findMediaFile(db, { id });
     if (!file) return;
     const mutation: RowMutation =
@@ -69,7 +69,7 @@ export function completeUpload(context: WriteContext, id: string, mediaKey: stri
       ...mutation,
       id: generateId(),
       actionId,
-      clientTime: file.createdAt,
+      clientTime: file.kind === 'photo' ? file.createdAt : time,
       personId: file.personId,
       subject: file.subject,
       status: 'pending',
