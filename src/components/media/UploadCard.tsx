@@ -84,7 +84,7 @@ function useFailureReason(upload: Upload): string | null {
   if (upload.uploadState === 'failed' && upload.nextAttemptAt !== null) {
     return t('uploads.retryScheduled', { time: formatTime(upload.nextAttemptAt) });
   }
-  return code === 'missing_file' || code === 'unsupported_file' || code === 'no_membership'
+  return code === 'missing_file' || code === 'no_membership'
     ? t(`uploads.codes.${code}`)
     : translateErrorCode(code);
 }
