@@ -119,7 +119,8 @@ class FakeSound extends FakeAudioObject implements Sound {
   constructor(clock: Clock, uri: string) {
     super(clock);
     this.durationMs = findWavDurationMs(readFileUri(uri));
-    this.element = 'Audio' in globalThis ? new globalThis.Audio(uri) : null;
+    const wavUri = uri.replace('application/octet-stream', 'audio/wav');
+    this.element = 'Audio' in globalThis ? new globalThis.Audio(wavUri) : null;
   }
 
   play(): void {

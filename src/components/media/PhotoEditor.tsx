@@ -78,11 +78,7 @@ export function PhotoEditor({ person }: PhotoEditorProps) {
           )}
         </Flex>
       </Flex>
-      {upload && (
-        <Flex row>
-          <UploadStatus upload={upload} />
-        </Flex>
-      )}
+      {upload && <UploadStatus upload={upload} />}
       {cameraPermission.isRefused && (
         <Banner
           message={t('camera.refused')}

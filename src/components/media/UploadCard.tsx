@@ -77,16 +77,15 @@ export function UploadCard({ upload }: { upload: Upload }) {
 }
 
 function useFailureReason(upload: Upload): string | null {
-  const { t } = useTranslation(['media', 'errors']);
+  const { t } = useTranslation(['media', 'errors', 'sync']);
   const code = findFailureCode(upload);
   if (upload.draft) return t('errors:saveFailed');
   if (code === null) return null;
   if (upload.uploadState === 'failed' && upload.nextAttemptAt !== null) {
     return t('uploads.retryScheduled', { time: formatTime(upload.nextAttemptAt) });
   }
-  return code === 'missing_file' || code === 'no_membership'
-    ? t(`uploads.codes.${code}`)
-    : translateErrorCode(code);
+  if (code === 'missing_file') return t('uploads.missingFile');
+  return code === 'no_membership' ? t('sync:accessEnded') : translateErrorCode(code);
 }
 
 const styles = StyleSheet.create({

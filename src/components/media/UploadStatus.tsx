@@ -32,5 +32,5 @@ export function UploadStatus({ upload }: { upload: Upload }) {
 }
 
 const styles = StyleSheet.create({
-  retryButton: { flexShrink: 1, paddingHorizontal: 0, gap: spacing.xs },
+  retryButton: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0, gap: spacing.xs },
 });

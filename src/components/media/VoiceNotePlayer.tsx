@@ -4,7 +4,7 @@ import { uploadsQuery } from '../../db/queries/mediaFiles';
 import type { VoiceNote } from '../../db/tables';
 import { formatDuration } from '../../domain/recordingDuration';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { radii } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Banner } from '../ui/Banner';
 import { Flex } from '../ui/Flex';
@@ -30,7 +30,7 @@ export function VoiceNotePlayer({ voiceNote }: { voiceNote: VoiceNote }) {
   const positionMs = Math.min(playback.positionMs, durationMs);
 
   return (
-    <Flex gap="xs">
+    <Flex gap="xs" style={styles.player}>
       <Flex row gap="md">
         <RaisedControl
           label={t(playback.isActive ? 'player.pause' : 'player.play')}
@@ -57,17 +57,18 @@ export function VoiceNotePlayer({ voiceNote }: { voiceNote: VoiceNote }) {
           {formatDuration(durationMs)}
         </Text>
       </Flex>
-      <Flex row>
-        {upload && <UploadStatus upload={upload} />}
-        {!upload && voiceNote.mediaKey !== null && (
-          <IconText icon={CloudCheckIcon} text={t('state.uploaded')} />
-        )}
-        {isOnAnotherPhone && <IconText icon={ClockIcon} text={t('state.onAnotherPhone')} />}
-      </Flex>
+      {upload && <UploadStatus upload={upload} />}
+      {!upload && voiceNote.mediaKey !== null && (
+        <IconText icon={CloudCheckIcon} text={t('state.uploaded')} />
+      )}
+      {isOnAnotherPhone && <IconText icon={ClockIcon} text={t('state.onAnotherPhone')} />}
       {playback.errorMessage !== null && <Banner tone="warning" message={playback.errorMessage} />}
       {playback.isActive && <KeepAwake />}
     </Flex>
   );
 }
 
-const styles = StyleSheet.create({ time: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  player: { paddingVertical: spacing.xs },
+  time: { fontVariant: ['tabular-nums'] },
+});

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -16,6 +16,7 @@ export type RecorderControls = ReturnType<typeof useRecorder>;
 export function useRecorder(personId: string) {
   const { t } = useTranslation('media');
   const { recorder } = useMedia();
+  const navigation = useNavigation();
   const microphone = usePermission('microphone');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // The duration and the levels change ten times a second, so only their views subscribe to them.
@@ -43,12 +44,13 @@ export function useRecorder(personId: string) {
     command().catch((error: unknown) => setErrorMessage(describeError(error)));
   };
   const requestRecording = async () => {
-    if (await microphone.requestPermission()) await recorder.startRecording(personId);
+    const isGranted = await microphone.requestPermission();
+    if (isGranted && navigation.isFocused()) await recorder.startRecording(personId);
   };
   const saveAndLeave = async () => {
     if (!(await recorder.saveRecording())) return;
     playSaveHaptic();
-    navigateBack();
+    if (navigation.isFocused()) navigateBack();
   };
 
   return {

@@ -2,6 +2,7 @@ import { syncSummaryQuery } from '../../db/queries/sync';
 import { updateMediaFile } from '../../db/repositories/mediaFiles';
 import { addNote } from '../../db/repositories/notes';
 import { retractVoiceNote } from '../../db/repositories/voiceNotes';
+import { FAKE_TOKENS } from '../../test/FakeBackend';
 import {
   advanceClock,
   anna,
@@ -74,6 +75,30 @@ test('retries follow after 1, 5 and 30 minutes, then hourly', async () => {
 
   expect(delaysMs.map(delayMs => delayMs / MINUTE_MS)).toEqual([1, 5, 30, 60, 60]);
   expect(mediaServer.uploadIds).toHaveLength(5);
+});
+
+test('a retry starts when it is due, without a sync cycle', async () => {
+  mediaServer.failUploads(500, 'internal_error');
+  await synchronizeMedia(device);
+  advanceClock(device, MINUTE_MS - 1);
+  await getMedia(device).uploads.uploadDueFiles();
+
+  advanceClock(device, 1);
+  await mediaServer.holdNextUpload();
+
+  expect(mediaServer.uploadIds).toHaveLength(2);
+});
+
+test('an expired access token is refreshed within the attempt', async () => {
+  backend.setResponse('POST /auth/refresh', 200, FAKE_TOKENS);
+  mediaServer.answerUpload = async () => {
+    mediaServer.acceptUploads();
+    return Response.json({ code: 'invalid_token' }, { status: 401 });
+  };
+
+  await synchronizeMedia(device);
+
+  expect(await listUploads(device)).toEqual([]);
 });
 
 test('the schedule survives a restart', async () => {
