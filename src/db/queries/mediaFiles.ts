@@ -23,11 +23,15 @@ export const uploadsQuery = defineQuery(
       .select({ actionId: outbox.actionId })
       .from(outbox)
       .where(eq(outbox.status, 'rejected'));
+    const hasRejectedKey = and(
+      eq(mediaFiles.uploadState, 'uploaded'),
+      inArray(mediaFiles.actionId, rejectedActionIds),
+    );
     const files = await db
       .select()
       .from(mediaFiles)
       .where(ne(mediaFiles.uploadState, 'uploaded'))
-      .union(db.select().from(mediaFiles).where(inArray(mediaFiles.actionId, rejectedActionIds)));
+      .unionAll(db.select().from(mediaFiles).where(hasRejectedKey));
     files.sort((left, right) => left.createdAt.localeCompare(right.createdAt));
 
     const uploads: Upload[] = [];
