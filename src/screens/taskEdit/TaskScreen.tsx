@@ -12,8 +12,8 @@ import { IconButton } from '../../components/ui/IconButton';
 import { CheckCircleIcon, TrashIcon } from '../../components/ui/icons';
 import { taskQuery, type TaskDetail } from '../../db/queries/tasks';
 import { deleteTask } from '../../db/repositories/tasks';
-import type { Task } from '../../db/tables';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { navigateBack } from '../../navigation/navigateBack';
 import { useRouteParameter } from '../../navigation/useRouteParameter';
@@ -23,20 +23,19 @@ import { useTaskForm } from './useTaskForm';
 
 export function TaskScreen() {
   const { t } = useTranslation('tasks');
-  const task = useLocalQuery(taskQuery, useRouteParameter('taskId'));
-  // A copy, so that the form and its input outlive a pull that changes or removes the task.
-  const [initialTask, setInitialTask] = useState<TaskDetail | null>(null);
-  if (!initialTask && task.data) setInitialTask(task.data);
+  const storedTask = useLocalQuery(taskQuery, useRouteParameter('taskId'));
+  // The form and its input outlive a pull that removes the task.
+  const task = useRetainedValue(storedTask.data);
 
-  if (initialTask) return <TaskEditor initialTask={initialTask} task={task.data ?? initialTask} />;
-  if (task.data === null) return <MissingScreen title={t('missingTitle')} />;
-  return <LoadingScreen queries={[task]} />;
+  if (task === undefined) return <LoadingScreen queries={[storedTask]} />;
+  if (task === null) return <MissingScreen title={t('missingTitle')} />;
+  return <TaskEditor key={task.id} task={task} />;
 }
 
-function TaskEditor({ initialTask, task }: { initialTask: TaskDetail; task: Task }) {
+function TaskEditor({ task }: { task: TaskDetail }) {
   const { t } = useTranslation(['tasks', 'common']);
   const workspace = useWorkspace();
-  const form = useTaskForm(initialTask);
+  const form = useTaskForm(task);
   const toggleTask = useToggleTask();
   const [deletion, setDeletion] = useState<'confirming' | 'done' | null>(null);
 

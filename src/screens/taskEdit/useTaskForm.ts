@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { useState } from 'react';
 import { object, string } from 'yup';
 import { useForm, type Form } from '../../components/form/useForm';
 import { buildRequiredTextSchema } from '../../components/form/validation';
@@ -29,19 +30,23 @@ export function useTaskForm(
 ): TaskForm {
   const workspace = useWorkspace();
   const { activeMembers } = useMembers();
-  const initialValues: TaskValues = task ?? {
-    title: '',
-    person,
-    dueAt: null,
-    reminderMinutesBefore: null,
-    assigneeId: workspace.memberId,
-    isExported: false,
-  };
+  // Edits are measured against the values that the form opened with, not against later pulls.
+  const [initialValues] = useState<TaskValues>(
+    task ?? {
+      title: '',
+      person,
+      dueAt: null,
+      reminderMinutesBefore: null,
+      assigneeId: workspace.memberId,
+      isExported: false,
+    },
+  );
 
   // Like the server, this checks the assignee only when the assignee or the person has changed.
   const isAssigneeValid = (values: TaskValues) =>
     values.assigneeId === workspace.memberId ||
-    (values.assigneeId === task?.assigneeId && values.person?.id === task.person?.id) ||
+    (values.assigneeId === initialValues.assigneeId &&
+      values.person?.id === initialValues.person?.id) ||
     listTaskAssignees(activeMembers, values.person).some(({ id }) => id === values.assigneeId);
 
   return useForm({
