@@ -1,5 +1,5 @@
 /** Lists and searches the device's contacts. It parses no phone number, because that is slow. */
-import { getCountryCallingCode } from 'libphonenumber-js/max';
+import { getCountryCallingCode } from 'libphonenumber-js';
 import type { DeviceContact } from '../adapters/contacts';
 import { formatFullName, type PersonName } from './names';
 import type { Region } from './phoneNumbers';

@@ -50,12 +50,13 @@ def _parse_phone_number(text: str, region: str) -> str | None:
         return None
     if numeric_match := _NUMERIC_CELL.fullmatch(text):
         text = _restore_prefix(numeric_match[1].replace(",", ""), region)
-    # Unlike a number typed into the app, this one cannot be confirmed with its owner.
-    return normalize_phone_number(text, region, allow_unassigned_range=True)
+    return normalize_phone_number(text, region)
 
 
 def _restore_prefix(digits: str, region: str) -> str:
     """Return `digits` with the leading zero or `+` that a cell stored as a number has lost."""
     prefixes = ["", "0", "+"] if len(digits) >= MIN_INTERNATIONAL_DIGITS else ["", "0"]
-    candidates = (prefix + digits for prefix in prefixes)
-    return next((item for item in candidates if normalize_phone_number(item, region)), digits)
+    for prefix in prefixes:
+        if normalize_phone_number(prefix + digits, region, require_assigned_range=True):
+            return prefix + digits
+    return digits

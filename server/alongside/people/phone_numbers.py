@@ -6,16 +6,15 @@ import phonenumbers
 
 
 def normalize_phone_number(
-    text: str, region: str | None, *, allow_unassigned_range: bool = False
+    text: str, region: str | None, *, require_assigned_range: bool = False
 ) -> str | None:
     """Return `text` in E.164, reading a national number in `region`, or None if it is invalid."""
     try:
         number = phonenumbers.parse(text, region)
     except phonenumbers.NumberParseException:
         return None
-    if not (
-        _has_assigned_range(number) or (allow_unassigned_range and _has_national_format(number))
-    ):
+    is_well_formed = not require_assigned_range and _has_national_format(number)
+    if not (is_well_formed or _has_assigned_range(number)):
         return None
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
