@@ -14,7 +14,7 @@ const IMPORTS = {
   },
   device: {
     regex:
-      '^(expo-(audio|calendar|camera|contacts|file-system|image-picker|local-authentication|notifications|secure-store|sharing|sqlite)|@react-native-community/)|adapters/native',
+      '^(expo-(audio|calendar|camera|contacts|file-system|image-picker|local-authentication|notifications|screen-capture|secure-store|sharing|sqlite)|@react-native-community/)|adapters/native',
     message: 'Use the adapter that the entry point provides.',
   },
   sql: {

@@ -5,10 +5,10 @@ import { exitWithMessage, loadEnvironmentFile } from '../../dev/scripts/environm
 /** Returns CHROMIUM_PATH, or the `chromium` on PATH. */
 export function findChromium(): string {
   loadEnvironmentFile();
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = PATH.split(path.delimiter).map(directory => path.join(directory, 'chromium'));
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = directories.map(directory => path.join(directory, 'chromium'));
   return (
-    CHROMIUM_PATH ??
+    process.env.CHROMIUM_PATH ??
     candidates.find(existsSync) ??
     exitWithMessage('Install Chromium, or set CHROMIUM_PATH in .env to a Chrome executable.')
   );

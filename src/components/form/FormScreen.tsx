@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme/tokens';
-import { createStyleHook } from '../../theme/useTheme';
-import { Screen } from '../layout/Screen';
+import { FooterScreen } from '../layout/FooterScreen';
 import { StackHeader } from '../layout/StackHeader';
+import { Flex } from '../ui/Flex';
+import { WarningCircleIcon } from '../ui/icons';
+import { IconText } from '../ui/IconText';
 import { FormActions, type FormActionsProps } from './FormActions';
 import { LeaveGuard } from './LeaveGuard';
 
@@ -17,35 +19,34 @@ interface FormScreenProps extends FormActionsProps {
 
 /** A form whose focused field and submit button stay above the keyboard. */
 export function FormScreen({ title, headerActions, children, ...actions }: FormScreenProps) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <Screen header={<StackHeader title={title}>{headerActions}</StackHeader>}>
+    <FooterScreen
+      header={<StackHeader title={title}>{headerActions}</StackHeader>}
+      footer={
+        <Flex gap="sm" onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          {/* A field's own error can be scrolled out of view. */}
+          {actions.form.hasFieldErrors && (
+            <IconText icon={WarningCircleIcon} color="danger" text={t('validation.summary')} />
+          )}
+          <FormActions {...actions} />
+        </Flex>
+      }
+    >
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxl}
+        bottomOffset={footerHeight + 2 * spacing.xxl}
         keyboardShouldPersistTaps="handled"
       >
-        <View style={styles.fields}>{children}</View>
+        <Flex gap="lg" style={styles.fields}>
+          {children}
+        </Flex>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          <FormActions {...actions} />
-        </View>
-      </KeyboardStickyView>
       <LeaveGuard hasUnsavedInput={actions.form.hasUnsavedInput} />
-    </Screen>
+    </FooterScreen>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  fields: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  footer: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    backgroundColor: colors.background,
-  },
-}));
+const styles = StyleSheet.create({
+  fields: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+});

@@ -15,6 +15,7 @@ interface FormOptions<Values, Result> {
 
 export interface FormState {
   hasUnsavedInput: boolean;
+  hasFieldErrors: boolean;
   isSubmitting: boolean;
   /** Why the last submission failed, in the member's language. */
   submitError: string | null;
@@ -67,6 +68,7 @@ export function useForm<Values extends FormikValues, Result>(
     values: formik.values,
     initialValues,
     hasUnsavedInput: formik.dirty && !saved,
+    hasFieldErrors: formik.submitCount > 0 && !formik.isValid,
     isSubmitting: formik.isSubmitting,
     submitError,
     setValue: (name, value) => void formik.setFieldValue(name, value),

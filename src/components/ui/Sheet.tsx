@@ -33,10 +33,12 @@ export function Sheet({ title, onClose, footer, fullHeight, children }: SheetPro
       style={{ ...styles.sheet, paddingBottom, flexGrow: fullHeight ? 1 : 0 }}
     >
       <View style={styles.handle} />
-      <Flex row justify="space-between" style={styles.header}>
-        <Text variant="section" role="heading" numberOfLines={2}>
-          {title}
-        </Text>
+      <Flex row style={styles.header}>
+        <Flex grow>
+          <Text variant="section" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        </Flex>
         <IconButton icon={XIcon} label={t('actions.close')} onPress={onClose} />
       </Flex>
       {fullHeight ? (

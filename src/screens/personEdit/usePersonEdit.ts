@@ -14,7 +14,7 @@ export function usePersonEdit(person: Person): Form<EditValues> {
   const workspace = useWorkspace();
   const deviceRegion = useDeviceRegion();
   const [initialValues] = useState(() => buildEditValues(deviceRegion, person));
-  const form = useForm({
+  return useForm({
     initialValues,
     schema: buildEditSchema(initialValues),
     onSubmit: values => updatePerson(workspace, person.id, pickEditedFields(initialValues, values)),
@@ -23,9 +23,4 @@ export function usePersonEdit(person: Person): Form<EditValues> {
       showSnackbar(t('edit.saved'));
     },
   });
-
-  // The form is longer than the screen, so a field's own error can be out of view.
-  const fieldNames = Object.keys(initialValues) as (keyof EditValues)[];
-  const hasFieldErrors = fieldNames.some(form.getError);
-  return { ...form, submitError: hasFieldErrors ? t('edit.invalid') : form.submitError };
 }
