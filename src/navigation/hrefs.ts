@@ -22,6 +22,7 @@ export const hrefs = {
   board: (pipelineId: string) => `/pipeline/${pipelineId}`,
   pipelineEdit: (pipelineId: string) => `/pipeline/${pipelineId}/edit`,
   newPipeline: '/pipeline/new',
+  newcomersPipeline: '/pipeline/new?template=newcomers',
 
   task: (taskId: string) => `/task/${taskId}`,
   newTask: (personId?: string) => (personId ? `/task/new?personId=${personId}` : '/task/new'),

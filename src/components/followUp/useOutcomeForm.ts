@@ -34,7 +34,7 @@ export function useOutcomeForm({ interaction, person }: ContactAttempt, onClose:
     async onSubmit({ callOutcome, summary }) {
       const dueAt = followUpDueAt.current;
       const outcome = { callOutcome, summary: trimToNull(summary) };
-      const followUp = dueAt === null ? undefined : { title, dueAt };
+      const followUp = dueAt === null ? undefined : { title, dueAt, reminderMinutesBefore: 0 };
       return { dueAt, taskId: await saveOutcome(workspace, interaction, outcome, followUp) };
     },
     onSaved({ dueAt, taskId }) {

@@ -17,6 +17,20 @@ export function buildEmailSchema(limit: { max: number }): StringSchema {
   return buildTextSchema(limit).email(() => t('validation.email'));
 }
 
+/** Validates an optional whole number that is typed as text. */
+export function buildIntegerSchema(
+  { min, max }: { min: number; max: number },
+  getMessage: () => string,
+): StringSchema {
+  return string()
+    .trim()
+    .test({
+      name: 'integer',
+      message: getMessage,
+      test: text => !text || (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max),
+    });
+}
+
 /** Validates `phone` in the region of the sibling field `phoneRegion`. */
 export const phoneSchema = string()
   .trim()

@@ -37,7 +37,7 @@ export function saveOutcome(
   context: WriteContext,
   interaction: Interaction,
   outcome: Pick<Interaction, 'callOutcome' | 'summary'>,
-  followUp?: Pick<NewTask, 'title' | 'dueAt'>,
+  followUp?: NewTask,
 ): Promise<string | null> {
   return commitAction(context, async action => {
     // A reassignment during the call removes the row, but the server still accepts its outcome.

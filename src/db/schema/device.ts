@@ -41,10 +41,7 @@ export const mediaFiles = sqliteTable(
     personId: text().notNull(),
     /** The person's name, which may no longer be on the device. Empty for a download. */
     subject: text().notNull().default(''),
-    /**
-     * The action that saved the file or, once it is uploaded, its key. Null for a download.
-     * The trigger `outbox_discardMediaFile` deletes the row when that action is discarded.
-     */
+    /** The action that saved the file or, once it is uploaded, its key. Null for a download. */
     actionId: text(),
     /** When the member took or recorded it, on the server's clock. Empty for a download. */
     createdAt: text().notNull().default(''),

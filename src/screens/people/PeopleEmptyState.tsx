@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { SyncedEmptyState } from '../../components/sync/SyncedEmptyState';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import {
@@ -27,7 +28,7 @@ export function PeopleEmptyState({ list }: { list: PeopleList }) {
     );
   }
   return (
-    <EmptyState icon={UsersIcon} title={t('emptyTitle')} message={t('emptyMessage')}>
+    <SyncedEmptyState icon={UsersIcon} title={t('emptyTitle')} message={t('emptyMessage')}>
       <Button
         label={t('captureFirst')}
         icon={UserPlusIcon}
@@ -39,6 +40,6 @@ export function PeopleEmptyState({ list }: { list: PeopleList }) {
         icon={AddressBookIcon}
         onPress={() => router.navigate(hrefs.importContacts)}
       />
-    </EmptyState>
+    </SyncedEmptyState>
   );
 }

@@ -1,10 +1,10 @@
 import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { FormSheet } from '../../components/form/FormSheet';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useForm } from '../../components/form/useForm';
-import { buildRequiredTextSchema } from '../../components/form/validation';
+import { buildIntegerSchema, buildRequiredTextSchema } from '../../components/form/validation';
 import type { LabelledAction } from '../../components/ui/option';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { TextButton } from '../../components/ui/TextButton';
@@ -15,13 +15,9 @@ const { min, max } = fieldLimits.StepRow.staleAfterDays;
 
 const schema = object({
   name: buildRequiredTextSchema(fieldLimits.StepRow.name),
-  staleAfterDays: string()
-    .trim()
-    .test({
-      name: 'dayCount',
-      message: () => translate('step.invalidThreshold', { ns: 'pipelines', min, max }),
-      test: text => !text || (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max),
-    }),
+  staleAfterDays: buildIntegerSchema({ min, max }, () =>
+    translate('step.invalidThreshold', { ns: 'pipelines', min, max }),
+  ),
 });
 
 interface StepSheetProps {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { SyncedEmptyState } from '../../components/sync/SyncedEmptyState';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { KanbanIcon } from '../../components/ui/icons';
 import { isManagerRole } from '../../domain/membership';
 import { useMembers } from '../../hooks/useMembers';
@@ -9,9 +9,6 @@ import { useMembership } from '../../hooks/useWorkspace';
 import { hrefs } from '../../navigation/hrefs';
 
 const MAX_MANAGER_NAMES = 2;
-
-const openTemplate = () =>
-  router.navigate({ pathname: hrefs.newPipeline, params: { template: 'newcomers' } });
 
 /** Offers leaders and staff a first pipeline, and tells a volunteer whom to ask for one. */
 export function NoPipelines() {
@@ -26,16 +23,23 @@ export function NoPipelines() {
       .map(member => member.displayName)
       .join(t('empty.nameSeparator'));
     const message = names ? t('empty.volunteerMessage', { names }) : t('noOpenPipeline');
-    return <EmptyState icon={KanbanIcon} title={t('empty.title')} message={message} />;
+    return <SyncedEmptyState icon={KanbanIcon} title={t('empty.title')} message={message} />;
   }
   return (
-    <EmptyState icon={KanbanIcon} title={t('empty.title')} message={t('empty.managerMessage')}>
-      <Button label={t('empty.useTemplate')} onPress={openTemplate} />
+    <SyncedEmptyState
+      icon={KanbanIcon}
+      title={t('empty.title')}
+      message={t('empty.managerMessage')}
+    >
+      <Button
+        label={t('empty.useTemplate')}
+        onPress={() => router.navigate(hrefs.newcomersPipeline)}
+      />
       <Button
         label={t('empty.startBlank')}
         variant="secondary"
         onPress={() => router.navigate(hrefs.newPipeline)}
       />
-    </EmptyState>
+    </SyncedEmptyState>
   );
 }

@@ -4,8 +4,8 @@ import { Heading } from '../../components/layout/Heading';
 import { ListContent } from '../../components/layout/ListContent';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { SyncedEmptyState } from '../../components/sync/SyncedEmptyState';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { HandsPrayingIcon } from '../../components/ui/icons';
 import { openPrayersQuery } from '../../db/queries/prayers';
 import { usePagedQuery } from '../../hooks/useLocalQuery';
@@ -22,13 +22,17 @@ export function PrayersScreen() {
         header={<Heading title={t('title')} subtitle={t('subtitle')} />}
         renderItem={prayer => <PrayerCard prayer={prayer} />}
         emptyState={
-          <EmptyState icon={HandsPrayingIcon} title={t('emptyTitle')} message={t('emptyMessage')}>
+          <SyncedEmptyState
+            icon={HandsPrayingIcon}
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          >
             <Button
               label={t('openPeople')}
               variant="secondary"
               onPress={() => router.dismissTo(hrefs.people)}
             />
-          </EmptyState>
+          </SyncedEmptyState>
         }
       />
     </Screen>

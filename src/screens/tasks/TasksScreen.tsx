@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActionHeading } from '../../components/layout/ActionHeading';
 import { ListContent } from '../../components/layout/ListContent';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { SyncedEmptyState } from '../../components/sync/SyncedEmptyState';
 import { NotificationsOffBanner } from '../../components/tasks/NotificationsOffBanner';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { useReminderPermission } from '../../components/tasks/useReminderPermission';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Flex } from '../../components/ui/Flex';
 import { ListChecksIcon, PlusIcon, UsersThreeIcon } from '../../components/ui/icons';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
@@ -61,13 +61,13 @@ export function TasksScreen() {
           </>
         }
         emptyState={
-          <EmptyState
+          <SyncedEmptyState
             icon={ListChecksIcon}
             title={t(`empty.${tab}.title`)}
             message={t(`empty.${tab}.message`)}
           >
             <Button label={t('add')} icon={PlusIcon} onPress={openNewTask} />
-          </EmptyState>
+          </SyncedEmptyState>
         }
       />
     </TabScreen>

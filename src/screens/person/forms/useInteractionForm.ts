@@ -2,7 +2,11 @@ import { t } from 'i18next';
 import { object, string } from 'yup';
 import type { Clock } from '../../../adapters/clock';
 import { useForm } from '../../../components/form/useForm';
-import { buildTextSchema, trimToNull } from '../../../components/form/validation';
+import {
+  buildIntegerSchema,
+  buildTextSchema,
+  trimToNull,
+} from '../../../components/form/validation';
 import { logInteraction } from '../../../db/repositories/interactions';
 import type { Interaction } from '../../../db/tables';
 import { fieldLimits } from '../../../domain/fieldLimits.generated';
@@ -14,7 +18,7 @@ interface InteractionValues extends Pick<Interaction, 'type' | 'occurredAt' | 'c
   summary: string;
 }
 
-const MAX_DURATION_MIN = fieldLimits.InteractionRow.durationMin.max;
+const DURATION_LIMIT = fieldLimits.InteractionRow.durationMin;
 
 function buildSchema(clock: Clock) {
   return object({
@@ -25,13 +29,9 @@ function buildSchema(clock: Clock) {
         message: () => t('interaction.inFuture', { ns: 'person' }),
         test: time => time <= clock.now().toISOString(),
       }),
-    durationMin: string()
-      .trim()
-      .test({
-        name: 'minutes',
-        message: () => t('interaction.invalidDuration', { ns: 'person', max: MAX_DURATION_MIN }),
-        test: text => !text || (/^\d+$/.test(text) && Number(text) <= MAX_DURATION_MIN),
-      }),
+    durationMin: buildIntegerSchema(DURATION_LIMIT, () =>
+      t('interaction.invalidDuration', { ns: 'person', max: DURATION_LIMIT.max }),
+    ),
     summary: buildTextSchema(fieldLimits.InteractionRow.summary),
   });
 }
