@@ -17,6 +17,8 @@ jest.mock('react-native', () => ({
 }));
 
 test('NetInfo sends no reachability request to a third party', async () => {
+  // A reachability check retries forever. On real timers it would outlive the test and the spy.
+  jest.useFakeTimers();
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => undefined));
 
   await new Promise(resolve => nativeNetwork.subscribeToConnectivity(resolve));
