@@ -1,7 +1,8 @@
 """Engines and transactions. Services never commit: a request or a command commits once."""
 
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager
+from typing import TypeVar
 
 import anyio
 import psycopg
@@ -13,6 +14,8 @@ from alongside.config import DatabaseSettings
 from alongside.errors import ApiError
 
 POOL_SIZE = 10
+
+ResultT = TypeVar("ResultT")
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -45,9 +48,20 @@ class Database:
 
     def __init__(self, database_url: str) -> None:
         self.engine = create_database_engine(database_url)
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         # Requests wait for a connection on the event loop. Waiting in the pool would occupy the
         # worker threads that the requests holding a connection need in order to finish.
         self._connection_semaphore = anyio.Semaphore(POOL_SIZE)
+
+    async def run_read(self, operation: Callable[[Session], ResultT]) -> ResultT:
+        """Run `operation`, which must not write, in one thread dispatch and no transaction."""
+
+        def run_in_session() -> ResultT:
+            with Session(self._autocommit_engine) as session:
+                return operation(session)
+
+        async with self._connection_semaphore:
+            return await run_in_threadpool(run_in_session)
 
     @asynccontextmanager
     async def open_session(self) -> AsyncIterator[Session]:

@@ -1,5 +1,6 @@
 """Assembles the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -56,6 +57,8 @@ def create_app() -> FastAPI:
     settings = Settings()
     app = build_app(settings, SmtpMailer(settings))
     app.add_middleware(RequireHttpsMiddleware)
+    # A full garbage collection would otherwise traverse every loaded module, and stall a push.
+    gc.freeze()
     return app
 
 

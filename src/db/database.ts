@@ -12,10 +12,9 @@ export type Db = SqliteRemoteDatabase & {
   runSql: SqliteConnection['query'];
 };
 
-// `synchronous` makes a commit survive a power loss; `secure_delete` overwrites deleted rows.
+// `secure_delete` overwrites deleted rows.
 const CONNECTION_PRAGMAS = `
   pragma journal_mode = wal;
-  pragma synchronous = full;
   pragma secure_delete = on;
   pragma busy_timeout = 5000;
   pragma cache_size = -32768;
@@ -69,15 +68,17 @@ export class LocalDatabase {
     return this.read(db => query.run(db, params));
   }
 
-  /** Runs `operation` in one transaction. Calling `read` or `write` inside it deadlocks. */
-  async write<Result>(operation: (db: Db) => Promise<Result>): Promise<Result> {
-    const writtenTables = new Set<string>();
-    const result = await this.mutex.runExclusive(() => {
-      this.writtenTables = writtenTables;
-      return runTransaction(this.connection, () => operation(this.db));
-    });
-    this.changes.emit(writtenTables);
-    return result;
+  /**
+   * Runs `operation` in one transaction, which survives a power loss once it has committed.
+   * Calling `read` or `write` inside it deadlocks.
+   */
+  write<Result>(operation: (db: Db) => Promise<Result>): Promise<Result> {
+    return this.commit('full', operation);
+  }
+
+  /** Like `write`, without waiting for the disk: for a write that sync repeats if it is lost. */
+  writeRepeatable(operation: (db: Db) => Promise<void>): Promise<void> {
+    return this.commit('normal', operation);
   }
 
   /** Empties the write-ahead log, which otherwise keeps copies of deleted rows. */
@@ -89,5 +90,19 @@ export class LocalDatabase {
 
   close(): Promise<void> {
     return this.mutex.runExclusive(() => this.connection.close());
+  }
+
+  private async commit<Result>(
+    synchronous: 'full' | 'normal',
+    operation: (db: Db) => Promise<Result>,
+  ): Promise<Result> {
+    const writtenTables = new Set<string>();
+    const result = await this.mutex.runExclusive(async () => {
+      this.writtenTables = writtenTables;
+      await this.connection.execute(`pragma synchronous = ${synchronous}`);
+      return runTransaction(this.connection, () => operation(this.db));
+    });
+    this.changes.emit(writtenTables);
+    return result;
   }
 }

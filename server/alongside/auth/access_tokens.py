@@ -1,6 +1,7 @@
 """Access tokens name a device session only, so a role change or a revocation applies at once."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -13,9 +14,11 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ALGORITHM = "HS256"
 AUDIENCE = "api"
 
+_load_key = cache(jwt.Key.load)
+
 
 def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return _load_key(settings.jwt_secret.get_secret_value(), ALGORITHM)
 
 
 def encode_access_token(settings: Settings, device_session_id: UUID) -> str:

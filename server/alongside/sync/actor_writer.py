@@ -1,13 +1,15 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from alongside.auth.caller import Actor
 from alongside.errors import NoMembershipError
 from alongside.models import Member
 from alongside.sync.writer import ChurchWriter, open_church_writer
+
+_ROLE_STATEMENT = select(Member.role).where(Member.id == bindparam("member_id"), Member.active)
 
 
 @contextmanager
@@ -17,9 +19,7 @@ def open_actor_writer(session: Session, caller: Actor) -> Iterator[tuple[ChurchW
     The previous holder of the lock can have demoted or deactivated `caller`.
     """
     with open_church_writer(session, caller.church_id) as writer:
-        role = session.scalar(
-            select(Member.role).where(Member.id == caller.member_id, Member.active)
-        )
+        role = session.scalar(_ROLE_STATEMENT, {"member_id": caller.member_id})
         if role is None:
             raise NoMembershipError
         yield writer, Actor(caller.member_id, caller.church_id, role)

@@ -1,7 +1,8 @@
 from fastapi import APIRouter, Response
+from sqlalchemy.orm import Session
 
-from alongside.auth.dependencies import CallerDependency
-from alongside.dependencies import SessionDependency
+from alongside.auth.dependencies import BearerCredentials, CallerDependency, authenticate_request
+from alongside.dependencies import DatabaseDependency, SessionDependency, SettingsDependency
 from alongside.sync import pull, push
 from alongside.sync.schemas import PullResponse, PushRequest, PushResponse
 
@@ -17,8 +18,16 @@ def push_mutations(
 
 
 @router.get("/pull", response_model=PullResponse)
-def pull_changes(
-    caller: CallerDependency, session: SessionDependency, since: str | None = None
+async def pull_changes(
+    database: DatabaseDependency,
+    settings: SettingsDependency,
+    bearer: BearerCredentials,
+    since: str | None = None,
 ) -> Response:
     """Return the rows in the caller's scope that changed after the cursor `since`."""
-    return Response(pull.pull_changes(session, caller, since), media_type="application/json")
+
+    # Most pulls are one query, for which `CallerDependency`'s transaction would double the time.
+    def read_page(session: Session) -> str:
+        return pull.pull_changes(session, authenticate_request(session, settings, bearer), since)
+
+    return Response(await database.run_read(read_page), media_type="application/json")

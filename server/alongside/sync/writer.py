@@ -33,6 +33,12 @@ _LOCK_STATEMENT = (
     .where(Church.id == bindparam("church_id"))
     .with_for_update(key_share=True)
 )
+_STORE_VERSION_STATEMENT = (
+    update(Church)
+    .where(Church.id == bindparam("church_id"))
+    .values(last_version=bindparam("version"))
+)
+_NOTIFY_STATEMENT = select(func.pg_notify(CHANGE_CHANNEL, bindparam("payload")))
 
 
 @contextmanager
@@ -51,7 +57,7 @@ def open_church_writer(session: Session, church_id: UUID) -> Iterator["ChurchWri
 
 
 def notify_church_changed(session: Session, church_id: UUID) -> None:
-    session.execute(select(func.pg_notify(CHANGE_CHANNEL, str(church_id))))
+    session.execute(_NOTIFY_STATEMENT, {"payload": str(church_id)})
 
 
 class ChurchWriter:
@@ -167,11 +173,8 @@ class ChurchWriter:
             self._republished_person_ids.clear()
 
         if self._last_version > self._stored_version:
-            self.session.execute(
-                update(Church)
-                .where(Church.id == self.church_id)
-                .values(last_version=self._last_version)
-            )
+            parameters = {"church_id": self.church_id, "version": self._last_version}
+            self.session.connection().execute(_STORE_VERSION_STATEMENT, parameters)
             notify_church_changed(self.session, self.church_id)
             self._stored_version = self._last_version
 

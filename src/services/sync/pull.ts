@@ -51,7 +51,7 @@ async function fetchPage({ api, adapters }: ServiceContext, cursor: string | nul
 
 async function storePage({ database, memberId }: ServiceContext, page: Page): Promise<void> {
   const hasChanges = SYNCED_TABLE_NAMES.some(tableName => page.changes[tableName].length > 0);
-  await database.write(async db => {
+  await database.writeRepeatable(async db => {
     if (page.isFirstPage) {
       await deleteAllRows(db);
       await updateSyncState(db, { lastSyncedAt: null });

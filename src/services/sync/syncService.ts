@@ -25,6 +25,7 @@ export class SyncService {
   private readonly cycleResults = createEmitter<boolean>();
   private announcedCursor: string | undefined;
   private isStopped = false;
+  private mayLogHoldDeletedRows = true;
 
   /** Calls the listener after each cycle, with whether it completed. */
   readonly subscribeToCycles = this.cycleResults.subscribe;
@@ -34,7 +35,11 @@ export class SyncService {
 
   private readonly checkIfBehind = createSingleFlight(() => this.runCycleIfBehind(), this.mutex);
 
-  constructor(private readonly context: ServiceContext) {}
+  constructor(private readonly context: ServiceContext) {
+    context.database.subscribe(tableNames => {
+      this.mayLogHoldDeletedRows ||= [...tableNames].some(name => name !== 'syncState');
+    });
+  }
 
   /**
    * Waits for the current cycle, and runs another only if a mutation is still pending or the device
@@ -94,7 +99,6 @@ export class SyncService {
 
   private async pushAndPull(): Promise<void> {
     const { database } = this.context;
-    // Read before the push, which clears the stored cursor when it rolls a mutation back.
     const { cursor } = await database.read(getSyncState);
     try {
       const rejectedEntries = await pushMutations(this.context);
@@ -108,8 +112,14 @@ export class SyncService {
       this.store.setState({ progress: null });
     } finally {
       // Either step can have deleted the rows of a removal, a retraction or an erasure.
-      await database.truncateLog();
+      await this.truncateLogAfterWrites();
     }
+  }
+
+  private async truncateLogAfterWrites(): Promise<void> {
+    if (!this.mayLogHoldDeletedRows) return;
+    this.mayLogHoldDeletedRows = false;
+    await this.context.database.truncateLog();
   }
 }
 
