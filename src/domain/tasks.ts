@@ -3,7 +3,7 @@ import { isManagerRole, type Role } from './membership';
 /** Returns the `activeMembers` who can be assigned a task about `person`: those who see them. */
 export function listTaskAssignees<Member extends { id: string; role: Role }>(
   activeMembers: Member[],
-  person: { assigneeId: string | null; createdBy: string } | null,
+  person: { assigneeId: string | null; createdBy: string | null } | null,
 ): Member[] {
   if (person === null) return activeMembers;
   return activeMembers.filter(

@@ -32,5 +32,6 @@ class Caller(Actor):
     """An authenticated actor, with the church's sync state from the same snapshot as the role."""
 
     device_session_id: UUID
+    role_change_count: int
     sync_epoch: UUID
     last_version: int

@@ -24,6 +24,7 @@ _CALLER_STATEMENT = (
         Member.church_id,
         Member.role,
         Member.active,
+        Member.role_change_count,
         Church.sync_epoch,
         Church.last_version,
     )
@@ -56,6 +57,7 @@ def get_caller(session: Session, device_session_id: UUID) -> Caller:
         church_id=row.church_id,
         role=row.role,
         device_session_id=device_session_id,
+        role_change_count=row.role_change_count,
         sync_epoch=row.sync_epoch,
         last_version=row.last_version,
     )

@@ -126,6 +126,7 @@ def _plan_person(resolver: ReferenceResolver, record: PersonRecord) -> PlannedPe
         "home_group_id": resolve_classification(rows.HomeGroupRow, record.home_group),
         "department_id": resolve_classification(rows.DepartmentRow, record.department),
         "imported": True,
+        "created_by": None,
     }
     # A person is in at most one step of a pipeline.
     steps = {step.pipeline_id: step for step in map(resolver.find_step, record.steps) if step}

@@ -54,5 +54,8 @@ class SyncedEntity(VersionedEntity):
 
     __abstract__ = True
 
+    # The church and the author of a pushed row come from the session, and are never deleted, so
+    # they have no foreign key. The checks would add a third to a push's time in PostgreSQL.
+    church_id: Mapped[UUID] = mapped_column(sort_order=-1)
     #: The time, in epoch milliseconds, of the write that last set each field.
     field_times: Mapped[dict[str, int]] = mapped_column(JSONB)

@@ -31,6 +31,8 @@ class Member(VersionedEntity):
     display_name: Mapped[str]
     email: Mapped[str]
     role: Mapped[Role]
+    #: Part of the member's cursor, so that a role change resets their pull even if it is undone.
+    role_change_count: Mapped[int] = mapped_column(default=0)
     active: Mapped[bool] = mapped_column(default=True)
 
 

@@ -47,7 +47,8 @@ class Person(SyncedEntity):
     snoozed_until: Mapped[date | None]
     #: Whether the person came from a bulk import, and so is not a new encounter.
     imported: Mapped[bool]
-    created_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
+    #: None for a spreadsheet import, whose author would otherwise keep access as a volunteer.
+    created_by: Mapped[UUID | None] = mapped_column(index=True)
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
     deleted: Mapped[bool]

@@ -17,7 +17,7 @@ PrayerStatus = Literal["open", "answered"]
 class TimelineEntry(PersonEntity):
     __abstract__ = True
 
-    by_member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    by_member_id: Mapped[UUID]
 
 
 class StepChange(TimelineEntry):

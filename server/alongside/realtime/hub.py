@@ -6,10 +6,9 @@ from collections.abc import Collection, Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session
-from starlette.concurrency import run_in_threadpool
 
 from alongside.auth.caller import Caller
 from alongside.database import Database
@@ -20,6 +19,25 @@ from alongside.sync.cursor import encode_cursor
 #: The minimum time between two checks, which turns a burst of commits into one message.
 COALESCE_SECONDS = 0.05
 RETRY_DELAY_SECONDS = 1
+
+_ACTIVE_CALLERS_STATEMENT = (
+    select(
+        DeviceSession.id.label("device_session_id"),
+        Member.id.label("member_id"),
+        Member.church_id,
+        Member.role,
+        Member.role_change_count,
+        Church.sync_epoch,
+        Church.last_version,
+    )
+    .join_from(DeviceSession, Member)
+    .join(Church)
+    .where(
+        DeviceSession.id.in_(bindparam("ids")),
+        DeviceSession.status == "active",
+        Member.active,
+    )
+)
 
 logger = logging.getLogger(__name__)
 
@@ -94,8 +112,9 @@ class ChangeHub:
         if not subscriptions:
             return
         device_session_ids = {item.device_session_id for item in subscriptions}
-        async with self._database.open_session() as session:
-            callers = await run_in_threadpool(_find_active_callers, session, device_session_ids)
+        callers = await self._database.run_read(
+            lambda session: _find_active_callers(session, device_session_ids)
+        )
         for subscription in subscriptions:
             subscription.update_caller(callers.get(subscription.device_session_id))
 
@@ -104,21 +123,5 @@ def _find_active_callers(
     session: Session, device_session_ids: Collection[UUID]
 ) -> dict[UUID, Caller]:
     """Return the callers that `get_caller` would accept, by device session id."""
-    rows = session.execute(
-        select(
-            DeviceSession.id.label("device_session_id"),
-            Member.id.label("member_id"),
-            Member.church_id,
-            Member.role,
-            Church.sync_epoch,
-            Church.last_version,
-        )
-        .join_from(DeviceSession, Member)
-        .join(Church)
-        .where(
-            DeviceSession.id.in_(device_session_ids),
-            DeviceSession.status == "active",
-            Member.active,
-        )
-    )
+    rows = session.execute(_ACTIVE_CALLERS_STATEMENT, {"ids": list(device_session_ids)})
     return {row.device_session_id: Caller(**row._asdict()) for row in rows}

@@ -23,4 +23,5 @@ def decode_cursor(caller: Caller, cursor: str) -> int | None:
 
 
 def _encode_prefix(caller: Caller) -> str:
-    return f"{caller.sync_epoch.hex}.{caller.member_id.hex}.{caller.role}"
+    role = f"{caller.role}.{caller.role_change_count}"
+    return f"{caller.sync_epoch.hex}.{caller.member_id.hex}.{role}"

@@ -118,7 +118,7 @@ class PersonRow(WritableRow):
     pinned_note: Annotated[Text, StringConstraints(max_length=280)] | None = None
     snoozed_until: date | None = None
     imported: bool = False
-    created_by: UUID
+    created_by: UUID | None
     created_at: Timestamp
     updated_at: Timestamp
     deleted: bool = False

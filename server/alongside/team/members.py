@@ -70,6 +70,7 @@ def change_membership(
     if (role, active) != (member.role, member.active):
         _delete_outdated_invites(writer.session, member, role if active else None)
     if role != member.role:
+        member.role_change_count += 1
         details: dict[str, str | int] = {"from": member.role, "to": role}
         record_audit_event(writer, actor_id, "role_changed", member_id=member.id, details=details)
     if active != member.active:

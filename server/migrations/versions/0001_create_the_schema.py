@@ -24,6 +24,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("member_id", "mutation_id", name=op.f("pk_applied_mutations")),
     )
     op.create_table(
+        "categories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("church_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_version", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_categories")),
+    )
+    op.create_index(
+        op.f("ix_categories_church_id_row_version"),
+        "categories",
+        ["church_id", "row_version"],
+        unique=False,
+    )
+    op.create_table(
         "churches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -34,38 +50,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_churches")),
     )
     op.create_table(
-        "rate_limit_counters",
-        sa.Column("key_hash", sa.Text(), nullable=False),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
-    )
-    op.create_index(
-        op.f("ix_rate_limit_counters_expires_at"),
-        "rate_limit_counters",
-        ["expires_at"],
-        unique=False,
-    )
-    op.create_table(
-        "categories",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("church_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("archived", sa.Boolean(), nullable=False),
-        sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("row_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["church_id"], ["churches.id"], name=op.f("fk_categories_church_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_categories")),
-    )
-    op.create_index(
-        op.f("ix_categories_church_id_row_version"),
-        "categories",
-        ["church_id", "row_version"],
-        unique=False,
-    )
-    op.create_table(
         "departments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("church_id", sa.Uuid(), nullable=False),
@@ -73,9 +57,6 @@ def upgrade() -> None:
         sa.Column("archived", sa.Boolean(), nullable=False),
         sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("row_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["church_id"], ["churches.id"], name=op.f("fk_departments_church_id")
-        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_departments")),
     )
     op.create_index(
@@ -92,15 +73,42 @@ def upgrade() -> None:
         sa.Column("archived", sa.Boolean(), nullable=False),
         sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("row_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["church_id"], ["churches.id"], name=op.f("fk_home_groups_church_id")
-        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_home_groups")),
     )
     op.create_index(
         op.f("ix_home_groups_church_id_row_version"),
         "home_groups",
         ["church_id", "row_version"],
+        unique=False,
+    )
+    op.create_table(
+        "pipelines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("church_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_version", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pipelines")),
+    )
+    op.create_index(
+        op.f("ix_pipelines_church_id_row_version"),
+        "pipelines",
+        ["church_id", "row_version"],
+        unique=False,
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
         unique=False,
     )
     op.create_table(
@@ -111,6 +119,7 @@ def upgrade() -> None:
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("role_change_count", sa.Integer(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("row_version", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["auth_uid"], ["accounts.id"], name=op.f("fk_members_auth_uid")),
@@ -148,24 +157,24 @@ def upgrade() -> None:
         op.f("ix_password_resets_account_id"), "password_resets", ["account_id"], unique=False
     )
     op.create_table(
-        "pipelines",
+        "steps",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("church_id", sa.Uuid(), nullable=False),
+        sa.Column("pipeline_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("action_needed", sa.Boolean(), nullable=False),
+        sa.Column("stale_after_days", sa.Integer(), nullable=True),
         sa.Column("archived", sa.Boolean(), nullable=False),
         sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("row_version", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["church_id"], ["churches.id"], name=op.f("fk_pipelines_church_id")
+            ["pipeline_id"], ["pipelines.id"], name=op.f("fk_steps_pipeline_id")
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_pipelines")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_steps")),
     )
     op.create_index(
-        op.f("ix_pipelines_church_id_row_version"),
-        "pipelines",
-        ["church_id", "row_version"],
-        unique=False,
+        op.f("ix_steps_church_id_row_version"), "steps", ["church_id", "row_version"], unique=False
     )
     op.create_table(
         "audit_events",
@@ -195,23 +204,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "invites",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("church_id", sa.Uuid(), nullable=False),
-        sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("role", sa.Text(), nullable=False),
-        sa.Column("code_hash", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("invited_by", sa.Uuid(), nullable=True),
-        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(["church_id"], ["churches.id"], name=op.f("fk_invites_church_id")),
-        sa.ForeignKeyConstraint(["invited_by"], ["members.id"], name=op.f("fk_invites_invited_by")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
-        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
-    )
-    op.create_index("uq_invites_church_id_email", "invites", ["church_id", "email"], unique=True)
-    op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=True),
@@ -239,6 +231,23 @@ def upgrade() -> None:
         op.f("ix_device_sessions_member_id"), "device_sessions", ["member_id"], unique=False
     )
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("church_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invited_by", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["church_id"], ["churches.id"], name=op.f("fk_invites_church_id")),
+        sa.ForeignKeyConstraint(["invited_by"], ["members.id"], name=op.f("fk_invites_invited_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+    )
+    op.create_index("uq_invites_church_id_email", "invites", ["church_id", "email"], unique=True)
+    op.create_table(
         "people",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("church_id", sa.Uuid(), nullable=False),
@@ -258,7 +267,7 @@ def upgrade() -> None:
         sa.Column("pinned_note", sa.Text(), nullable=True),
         sa.Column("snoozed_until", sa.Date(), nullable=True),
         sa.Column("imported", sa.Boolean(), nullable=False),
-        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted", sa.Boolean(), nullable=False),
@@ -267,8 +276,6 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["assignee_id"], ["members.id"], name=op.f("fk_people_assignee_id")
         ),
-        sa.ForeignKeyConstraint(["church_id"], ["churches.id"], name=op.f("fk_people_church_id")),
-        sa.ForeignKeyConstraint(["created_by"], ["members.id"], name=op.f("fk_people_created_by")),
         sa.ForeignKeyConstraint(
             ["department_id"], ["departments.id"], name=op.f("fk_people_department_id")
         ),
@@ -325,27 +332,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("erased"),
     )
     op.create_table(
-        "steps",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("church_id", sa.Uuid(), nullable=False),
-        sa.Column("pipeline_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("order", sa.Integer(), nullable=False),
-        sa.Column("action_needed", sa.Boolean(), nullable=False),
-        sa.Column("stale_after_days", sa.Integer(), nullable=True),
-        sa.Column("archived", sa.Boolean(), nullable=False),
-        sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("row_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(["church_id"], ["churches.id"], name=op.f("fk_steps_church_id")),
-        sa.ForeignKeyConstraint(
-            ["pipeline_id"], ["pipelines.id"], name=op.f("fk_steps_pipeline_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_steps")),
-    )
-    op.create_index(
-        op.f("ix_steps_church_id_row_version"), "steps", ["church_id", "row_version"], unique=False
-    )
-    op.create_table(
         "enrollments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("church_id", sa.Uuid(), nullable=False),
@@ -356,9 +342,6 @@ def upgrade() -> None:
         sa.Column("person_id", sa.Uuid(), nullable=False),
         sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("row_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["church_id"], ["churches.id"], name=op.f("fk_enrollments_church_id")
-        ),
         sa.ForeignKeyConstraint(
             ["person_id"], ["people.id"], name=op.f("fk_enrollments_person_id")
         ),
@@ -404,12 +387,6 @@ def upgrade() -> None:
         sa.Column("person_id", sa.Uuid(), nullable=False),
         sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("row_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["by_member_id"], ["members.id"], name=op.f("fk_interactions_by_member_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["church_id"], ["churches.id"], name=op.f("fk_interactions_church_id")
-        ),
         sa.ForeignKeyConstraint(
             ["person_id"], ["people.id"], name=op.f("fk_interactions_person_id")
         ),
@@ -457,10 +434,6 @@ def upgrade() -> None:
         sa.Column("person_id", sa.Uuid(), nullable=False),
         sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("row_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["by_member_id"], ["members.id"], name=op.f("fk_notes_by_member_id")
-        ),
-        sa.ForeignKeyConstraint(["church_id"], ["churches.id"], name=op.f("fk_notes_church_id")),
         sa.ForeignKeyConstraint(["person_id"], ["people.id"], name=op.f("fk_notes_person_id")),
         sa.ForeignKeyConstraint(
             ["retracted_by"], ["members.id"], name=op.f("fk_notes_retracted_by")
@@ -506,7 +479,6 @@ def upgrade() -> None:
         sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("row_version", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["assignee_id"], ["members.id"], name=op.f("fk_tasks_assignee_id")),
-        sa.ForeignKeyConstraint(["church_id"], ["churches.id"], name=op.f("fk_tasks_church_id")),
         sa.ForeignKeyConstraint(["person_id"], ["people.id"], name=op.f("fk_tasks_person_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
     )
@@ -529,12 +501,6 @@ def upgrade() -> None:
         sa.Column("person_id", sa.Uuid(), nullable=False),
         sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("row_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["by_member_id"], ["members.id"], name=op.f("fk_voice_notes_by_member_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["church_id"], ["churches.id"], name=op.f("fk_voice_notes_church_id")
-        ),
         sa.ForeignKeyConstraint(
             ["person_id"], ["people.id"], name=op.f("fk_voice_notes_person_id")
         ),
@@ -562,12 +528,6 @@ def upgrade() -> None:
         sa.Column("person_id", sa.Uuid(), nullable=False),
         sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("row_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["by_member_id"], ["members.id"], name=op.f("fk_step_changes_by_member_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["church_id"], ["churches.id"], name=op.f("fk_step_changes_church_id")
-        ),
         sa.ForeignKeyConstraint(
             ["enrollment_id"], ["enrollments.id"], name=op.f("fk_step_changes_enrollment_id")
         ),

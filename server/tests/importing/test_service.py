@@ -10,6 +10,7 @@ from alongside.importing.plan import ImportRequest
 from alongside.importing.service import import_people
 from alongside.importing.spreadsheet import read_spreadsheet
 from alongside.models import AuditEvent, Member
+from tests.sync.factories import update_member
 
 EXPORT_HEADER = (
     "\ufeffid,firstName,lastName,phone,socialHandle,assignee,categories,homeGroup,department,"
@@ -42,6 +43,14 @@ def test_person_is_marked_imported_and_unassigned(import_csv, leader):
 
     [person] = leader.list_rows("people")
     assert (person["imported"], person["assigneeId"]) == (True, None)
+
+
+def test_importer_who_becomes_a_volunteer_loses_access(import_csv, leader):
+    import_csv("Name\nAnna King")
+
+    update_member(leader, role="volunteer")
+
+    assert leader.list_rows("people") == []
 
 
 def test_every_row_is_accounted_for(import_csv):

@@ -8,7 +8,9 @@ from alongside.sync.cursor import encode_cursor
 
 
 def test_slow_socket_gets_only_the_latest_cursor():
-    caller = Caller(uuid4(), uuid4(), "leader", uuid4(), uuid4(), last_version=1)
+    caller = Caller(
+        uuid4(), uuid4(), "leader", uuid4(), role_change_count=0, sync_epoch=uuid4(), last_version=1
+    )
     subscription = Subscription(caller)
 
     for version in (2, 3, 4):

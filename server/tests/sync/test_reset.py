@@ -29,6 +29,15 @@ def test_demotion_resets_to_the_members_own_people(leader, staff):
     assert (page["resetRequired"], list_row_ids(page, ["people"])) == (True, [person_id])
 
 
+def test_role_change_that_is_undone_resets(leader, staff):
+    cursor = staff.get_cursor()
+
+    for role in ["volunteer", "staff"]:
+        leader.request("PATCH", f"/members/{staff.id}", json={"role": role})
+
+    assert staff.pull_page(cursor)["resetRequired"] is True
+
+
 def test_new_sync_epoch_resets(leader):
     cursor = leader.get_cursor()
 

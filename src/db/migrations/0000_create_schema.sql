@@ -140,7 +140,7 @@ CREATE TABLE `people` (
 	`pinnedNote` text,
 	`snoozedUntil` text,
 	`imported` integer NOT NULL,
-	`createdBy` text NOT NULL,
+	`createdBy` text,
 	`createdAt` text NOT NULL,
 	`updatedAt` text NOT NULL
 );

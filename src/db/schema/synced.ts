@@ -70,7 +70,8 @@ export const people = sqliteTable(
     /** A calendar date, YYYY-MM-DD. */
     snoozedUntil: text(),
     imported: defineFlag(),
-    createdBy: text().notNull(),
+    /** Null for a person from a spreadsheet import. */
+    createdBy: text(),
     createdAt: text().notNull(),
     updatedAt: text().notNull(),
   },

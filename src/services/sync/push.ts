@@ -64,7 +64,7 @@ async function pushBatch(context: ServiceContext, entries: OutboxEntry[]): Promi
 
   const accepted = outcomes.filter(({ result }) => result.statusCode === 200);
   const rejected = outcomes.filter(({ result }) => result.statusCode !== 200);
-  await context.database.write(async db => {
+  await context.database.writeRepeatable(async db => {
     await deleteMutations(
       db,
       accepted.map(({ entry }) => entry),
@@ -74,9 +74,6 @@ async function pushBatch(context: ServiceContext, entries: OutboxEntry[]): Promi
 
     for (const { entry, result } of rejected) await rollBackMutation(db, entry, result);
     await reapplyPendingMutations(db);
-    // A rollback reflects the member's current role, which can differ from the cursor's and change
-    // back. This cycle's pull detects that; if it fails, the next one must start from the beginning.
-    await updateSyncState(db, { cursor: null });
   });
   return rejected.map(({ entry }) => entry);
 }
