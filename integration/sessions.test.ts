@@ -135,14 +135,73 @@ test('a device whose session has ended learns of a deactivation in the foregroun
   await waitUntil(() => expect(device.listFilesContaining('Zebedee')).toEqual([]));
 });
 
-test('a sign-in that finds no membership clears that member’s data', async () => {
-  const { leader, volunteer, device } = await createDeviceWithEndedSession();
+test('a sign-in that finds no membership and no unsent change fails, and clears the data', async () => {
+  const { leader, volunteer } = await createChurch({ firstName: 'Zebedee' });
+  const device = await signInDevice(volunteer);
+  await device.sessionService.leaveSession();
   await updateMember(leader, volunteer, { active: false });
 
   const signIn = device.sessionService.signIn(volunteer.email.toUpperCase(), volunteer.password);
 
   await expect(signIn).rejects.toMatchObject({ code: 'no_membership' });
   expect(device.listFilesContaining('Zebedee')).toEqual([]);
+});
+
+describe('a deactivated member whose session ended with unsent changes', () => {
+  let leader;
+  let volunteer;
+  let device;
+
+  beforeEach(async () => {
+    ({ leader, volunteer, device } = await createDeviceWithEndedSession());
+    await updateMember(leader, volunteer, { active: false });
+  });
+
+  test.each([
+    ['at once', async () => {}],
+    [
+      'after the device has learned of the deactivation',
+      () => device.sessionService.checkEndedSessions(),
+    ],
+    [
+      'after leaving the no-membership screen',
+      async () => {
+        await signInAndSynchronize(device, volunteer);
+        await device.sessionService.leaveSession();
+      },
+    ],
+  ])('gets those changes, and no synced row, by signing in %s', async (_, prepareDevice) => {
+    await prepareDevice();
+
+    await signInAndSynchronize(device, volunteer);
+
+    expect(device.sessionService.store.getState().membership).toMatchObject({ active: false });
+    expect(await device.listOutbox()).toMatchObject([
+      { status: 'rejected' },
+      { status: 'rejected' },
+    ]);
+    expect(device.listFilesContaining('Zebedee')).toEqual([]);
+  });
+
+  test('does not get them with a wrong password', async () => {
+    await device.sessionService.checkEndedSessions();
+
+    const signIn = device.sessionService.signIn(volunteer.email, 'wrong-password');
+
+    await expect(signIn).rejects.toMatchObject({ code: 'invalid_credentials' });
+    expect(device.sessionService.findWorkspace()).toBeNull();
+  });
+
+  test('does not expose them to another deactivated member', async () => {
+    const otherChurch = await createChurch();
+    await updateMember(otherChurch.leader, otherChurch.volunteer, { active: false });
+    await device.sessionService.checkEndedSessions();
+
+    const signIn = signInAndSynchronize(device, otherChurch.volunteer);
+
+    await expect(signIn).rejects.toMatchObject({ code: 'no_membership' });
+    expect(device.sessionService.findWorkspace()).toBeNull();
+  });
 });
 
 test('a device that signs in again is listed once', async () => {

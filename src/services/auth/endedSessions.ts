@@ -1,7 +1,11 @@
-/** Sessions that have ended while their member's copy of the church's data is still on the device. */
+/** Sessions that have ended while their member's synced rows or unsent changes are on the device. */
+import type { Adapters } from '../../adapters';
 import type { SecureStore } from '../../adapters/secureStore';
-import { findAccessLoss, type AccessLoss } from '../api/authorizedClient';
+import { hasUnsentChanges } from '../../db/queries/sync';
+import { AuthorizedClient, findAccessLoss, type AccessLoss } from '../api/authorizedClient';
 import type { HttpClient } from '../api/httpClient';
+import { Workspace } from '../workspace';
+import { openMemberDatabase } from './memberDatabase';
 import { loadJson, type StoredSession } from './storedSession';
 
 // The secure store can neither list its keys nor hold more than 2 KB under one.
@@ -9,6 +13,8 @@ const MEMBER_IDS_KEY = 'endedSessions';
 
 export interface EndedSession extends StoredSession {
   email: string;
+  /** True once the member's deactivation has cleared everything but their unsent changes. */
+  isDeactivated: boolean;
 }
 
 export function findEndedSession(
@@ -50,6 +56,29 @@ export function fetchAccessLoss(
   return http
     .request(client => client.POST('/auth/refresh', { body }))
     .then(() => null, findAccessLoss);
+}
+
+/** Clears the church's data, and deletes `session` unless a deactivated member has unsent changes. */
+export async function clearEndedSession(
+  adapters: Adapters,
+  http: HttpClient,
+  session: EndedSession,
+  loss: Exclude<AccessLoss, 'expired'>,
+): Promise<void> {
+  const { memberId, tokens } = session;
+  const api = new AuthorizedClient({ http, tokens, async saveTokens() {}, onAccessLoss() {} });
+  const database = await openMemberDatabase(adapters, memberId);
+  const workspace = new Workspace({ memberId, adapters, api, database });
+  try {
+    await (loss === 'revoked' ? workspace.clearChurchData() : workspace.deactivateMembership());
+    if (loss === 'noMembership' && (await database.read(hasUnsentChanges))) {
+      await saveEndedSession(adapters.secureStore, { ...session, isDeactivated: true });
+    } else {
+      await deleteEndedSession(adapters.secureStore, memberId);
+    }
+  } finally {
+    await database.close();
+  }
 }
 
 function getSessionKey(memberId: string): string {

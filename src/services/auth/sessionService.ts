@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { Adapters } from '../../adapters';
-import { LocalDatabase } from '../../db/database';
+import type { LocalDatabase } from '../../db/database';
 import { hasUnsentChanges } from '../../db/queries/sync';
 import { initializeSyncState, storedMembership } from '../../db/syncState';
 import { pickMemberDetails, type Membership } from '../../domain/membership';
@@ -13,6 +13,7 @@ import type { Tokens } from '../api/types';
 import { startSyncScheduler } from '../sync/syncScheduler';
 import { Workspace, type SyncScheduler } from '../workspace';
 import {
+  clearEndedSession,
   deleteEndedSession,
   fetchAccessLoss,
   findEndedSession,
@@ -20,11 +21,8 @@ import {
   saveEndedSession,
   type EndedSession,
 } from './endedSessions';
+import { deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
 import { deleteSession, loadSession, saveSession, type StoredSession } from './storedSession';
-
-export function getDatabaseFileName(memberId: string): string {
-  return `${memberId}.db`;
-}
 
 /** Starts and ends sessions. Its store holds the signed-in member's workspace. */
 export class SessionService {
@@ -65,8 +63,9 @@ export class SessionService {
     try {
       await this.startSession(tokens);
     } catch (error) {
-      if (findAccessLoss(error) === 'noMembership') await this.clearFormerMemberships(email);
-      throw error;
+      if (findAccessLoss(error) !== 'noMembership') throw error;
+      await this.reopenFormerMembership(email.trim().toLowerCase());
+      if (!this.findWorkspace()) throw error;
     }
   }
 
@@ -85,7 +84,7 @@ export class SessionService {
       };
       const { secureStore } = this.adapters;
       const replacedSession = await findEndedSession(secureStore, member.id);
-      const database = await this.openDatabase(member.id);
+      const database = await openMemberDatabase(this.adapters, member.id);
       try {
         await database.write(db => initializeSyncState(db, membership));
         await saveSession(secureStore, session);
@@ -110,11 +109,11 @@ export class SessionService {
       await this.endSession(workspace, { shouldClearData: true });
       this.sendSignOut(workspace.api.tokens);
       // A save can commit between the first check and the closing of the database.
-      const database = await this.openDatabase(workspace.memberId);
+      const database = await openMemberDatabase(this.adapters, workspace.memberId);
       if (await database.read(hasUnsentChanges).finally(() => database.close())) {
         this.store.setState({ status: 'signedOut', reason: 'expired' }, true);
       } else {
-        await this.adapters.sqlite.deleteDatabase(getDatabaseFileName(workspace.memberId));
+        await deleteMemberDatabase(this.adapters, workspace.memberId);
       }
       return 'signedOut';
     });
@@ -143,8 +142,9 @@ export class SessionService {
   async checkEndedSessions(): Promise<void> {
     try {
       for (const session of await listEndedSessions(this.adapters.secureStore)) {
+        if (session.isDeactivated) continue;
         const loss = await fetchAccessLoss(this.http, session);
-        if (loss && loss !== 'expired') await this.clearEndedSession(session, loss);
+        if (loss && loss !== 'expired') await this.handleEndedSessionLoss(session, loss);
       }
     } catch (error) {
       logError('Checking the ended sessions', error);
@@ -166,7 +166,7 @@ export class SessionService {
     if (session) {
       // The app can have been killed in `endSession`, between saving one and deleting the other.
       await deleteEndedSession(this.adapters.secureStore, session.memberId);
-      const database = await this.openDatabase(session.memberId);
+      const database = await openMemberDatabase(this.adapters, session.memberId);
       const membership = await database.read(storedMembership.get);
       if (membership) return this.startWorkspace(session, database, membership);
       // The iOS keychain outlives an uninstall, so these tokens are from an earlier installation.
@@ -174,10 +174,6 @@ export class SessionService {
       await deleteSession(this.adapters.secureStore);
     }
     this.store.setState({ status: 'signedOut' }, true);
-  }
-
-  private openDatabase(memberId: string): Promise<LocalDatabase> {
-    return LocalDatabase.open(this.adapters.sqlite, getDatabaseFileName(memberId));
   }
 
   private startWorkspace(
@@ -235,7 +231,8 @@ export class SessionService {
 
   private async retainSession({ memberId, api, database }: Workspace): Promise<void> {
     const email = (await database.read(storedMembership.get))?.email ?? '';
-    await saveEndedSession(this.adapters.secureStore, { memberId, tokens: api.tokens, email });
+    const session = { memberId, tokens: api.tokens, email, isDeactivated: false };
+    await saveEndedSession(this.adapters.secureStore, session);
   }
 
   /** Offline, the session stays on the server until it expires; its tokens no longer exist. */
@@ -244,33 +241,36 @@ export class SessionService {
     this.http.request(client => client.POST('/auth/sign-out', { body })).catch(() => undefined);
   }
 
-  /** Matches by `email`, because a server that was restored may not know the session's token. */
-  private async clearFormerMemberships(email: string): Promise<void> {
-    for (const session of await listEndedSessions(this.adapters.secureStore)) {
-      if (session.email === email.trim().toLowerCase())
-        await this.clearEndedSession(session, 'noMembership');
-    }
+  /**
+   * Clears the ended sessions of `email`, which has no membership, and opens one that has unsent
+   * changes. It matches by `email`, because a restored server may not know a session's token.
+   */
+  private async reopenFormerMembership(email: string): Promise<void> {
+    const { secureStore } = this.adapters;
+    const listOwnSessions = async () =>
+      (await listEndedSessions(secureStore)).filter(session => session.email === email);
+    for (const session of await listOwnSessions())
+      await this.handleEndedSessionLoss(session, 'noMembership');
+
+    await this.mutex.runExclusive(async () => {
+      const [session] = await listOwnSessions();
+      if (!session || this.findWorkspace()) return;
+      // Not the sign-in's tokens: a reactivation can bind those to a member of another church.
+      await saveSession(secureStore, { memberId: session.memberId, tokens: session.tokens });
+      await this.openStoredSession();
+    });
   }
 
-  private clearEndedSession(
-    { memberId, tokens }: EndedSession,
+  private handleEndedSessionLoss(
+    session: EndedSession,
     loss: Exclude<AccessLoss, 'expired'>,
   ): Promise<void> {
-    const { adapters, http } = this;
     return this.mutex.runExclusive(async () => {
       // The member can have signed in again while the server was being asked.
-      const storedSession = await findEndedSession(adapters.secureStore, memberId);
-      if (storedSession?.tokens.refreshToken !== tokens.refreshToken) return;
+      const storedSession = await findEndedSession(this.adapters.secureStore, session.memberId);
+      if (storedSession?.tokens.refreshToken !== session.tokens.refreshToken) return;
 
-      const api = new AuthorizedClient({ http, tokens, async saveTokens() {}, onAccessLoss() {} });
-      const database = await this.openDatabase(memberId);
-      const workspace = new Workspace({ memberId, adapters, api, database });
-      try {
-        await (loss === 'revoked' ? workspace.clearChurchData() : workspace.deactivateMembership());
-      } finally {
-        await database.close();
-      }
-      await deleteEndedSession(adapters.secureStore, memberId);
+      await clearEndedSession(this.adapters, this.http, session, loss);
       // All members share the device's reminders, so those of the current member were cancelled too.
       await this.findWorkspace()?.services.reminders.reconcile();
     });
