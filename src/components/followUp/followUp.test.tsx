@@ -114,13 +114,14 @@ describe('calling and messaging', () => {
     expect(await screen.findByText('Call · Reached')).toBeVisible();
   });
 
-  test('a dialer that does not open is reported, and no outcome is awaited', async () => {
+  test('a dialer that does not open is reported, and the call is saved as unanswered', async () => {
     const { device } = await renderPerson();
     device.adapters.links.openUrl = () => Promise.reject(new Error('no app handles the URL'));
 
     await pressControl('Call');
 
     expect(await screen.findByText(/The call didn’t start/)).toBeVisible();
+    expect(await device.listRows('interactions')).toMatchObject([{ callOutcome: 'noAnswer' }]);
     expect(await device.workspace.database.runQuery(awaitingOutcomeQuery)).toBeNull();
   });
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { logContactAttempt, skipOutcome } from '../../db/repositories/interactions';
+import { logContactAttempt, saveFailedAttempt } from '../../db/repositories/interactions';
 import type { Person } from '../../db/tables';
 import { buildContactUrl, type ContactChannel } from '../../domain/contactChannels';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -28,7 +28,7 @@ export function useContactActions(): ContactActions {
     try {
       await workspace.adapters.links.openUrl(buildContactUrl(channel, phone));
     } catch {
-      await skipOutcome(workspace);
+      await saveFailedAttempt(workspace);
       showSnackbar(t(`notStarted.${type}`));
     }
   }

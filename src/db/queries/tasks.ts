@@ -13,6 +13,8 @@ export interface TaskFilter extends ScopeParams {
   done: boolean;
   /** Keeps the tasks that are due before this ISO time. */
   dueBefore?: string;
+  /** Lists the tasks that are due before this ISO time after the others. */
+  overdueBefore?: string;
 }
 
 /** Open tasks, soonest first and undated last, or done tasks, last completed first. */
@@ -21,6 +23,7 @@ export const tasksQuery = defineQuery(
   [members, people, tasks],
   async (db, params: TaskFilter & PageParams): Promise<TaskWithPerson[]> => {
     const order = [
+      ...(params.overdueBefore ? [lt(tasks.dueAt, params.overdueBefore)] : []),
       params.done ? desc(tasks.doneAt) : sql`${tasks.dueAt} nulls last`,
       tasks.createdAt,
       tasks.id,

@@ -4,6 +4,7 @@ import {
   buildMember,
   buildPerson,
   buildStep,
+  buildTask,
   MEMBER_ID,
 } from '../../test/factories';
 import { createSignedInDevice } from '../../test/fakeDevices';
@@ -22,6 +23,8 @@ async function runQuery(query, rows, params = {}) {
   return device.workspace.database.runQuery(query, { ...defaults, ...params });
 }
 
+const buildUnansweredCall = (person, values) =>
+  buildInteraction({ personId: person.id, callOutcome: 'noAnswer', ...values });
 const listNames = people => people.map(person => person.firstName);
 const buildEnrollmentOn = (date, person, enteredStep = step) =>
   buildEnrollment(person, enteredStep, { enteredStepAt: `${date}T12:00:00.000Z` });
@@ -105,10 +108,22 @@ describe('needsActionQuery', () => {
 
     expect(result.map(person => person.wasContactedToday)).toEqual([true, false]);
   });
+
+  test('does not count an unanswered call as contact', async () => {
+    const result = await runQuery(needsActionQuery, {
+      people: [anna],
+      enrollments: [buildEnrollmentOn('2027-03-01', anna)],
+      interactions: [buildUnansweredCall(anna, { occurredAt: `${TODAY}T09:00:00.000Z` })],
+    });
+
+    expect(result).toMatchObject([{ wasContactedToday: false }]);
+  });
 });
 
 describe('uncontactedPeopleQuery', () => {
   const person = buildPerson();
+  const unansweredCall = buildUnansweredCall(person);
+  const openTask = buildTask({ personId: person.id });
 
   test('lists the newest person first', async () => {
     const people = [
@@ -124,9 +139,21 @@ describe('uncontactedPeopleQuery', () => {
 
   test.each([
     ['has an interaction', { interactions: [buildInteraction({ personId: person.id })] }],
+    ['did not answer and has an open task', { interactions: [unansweredCall], tasks: [openTask] }],
     ['was imported', { people: [{ ...person, imported: true }] }],
     ['is listed as needing action', { enrollments: [buildEnrollment(person, step)] }],
   ])('omits a person who %s', async (_description, rows) => {
     expect(await runQuery(uncontactedPeopleQuery, { people: [person], ...rows })).toEqual([]);
+  });
+
+  test.each([
+    ['did not answer', { interactions: [unansweredCall] }],
+    [
+      'did not answer and has only a done task',
+      { interactions: [unansweredCall], tasks: [{ ...openTask, done: true }] },
+    ],
+    ['has an open task but was never called', { tasks: [openTask] }],
+  ])('lists a person who %s', async (_description, rows) => {
+    expect(await runQuery(uncontactedPeopleQuery, { people: [person], ...rows })).toHaveLength(1);
   });
 });

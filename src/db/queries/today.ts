@@ -3,7 +3,7 @@ import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { getDayStart } from '../../domain/calendarDays';
 import { getActionCutoff } from '../../domain/needsAction';
 import type { Db } from '../database';
-import { enrollments, interactions, members, people, steps } from '../schema';
+import { enrollments, interactions, members, people, steps, tasks } from '../schema';
 import type { Step } from '../tables';
 import { buildScopeCondition, type ScopeParams } from './assigneeScope';
 import { defineQuery, type PageParams } from './defineQuery';
@@ -20,6 +20,7 @@ export type UncontactedPerson = PersonSummary & { createdAt: string };
 
 const TABLES = [enrollments, interactions, members, people, steps];
 const personEnrollment = alias(enrollments, 'personEnrollment');
+const isContact = sql`${interactions.callOutcome} is not 'noAnswer'`;
 /** Breaks ties in index order. A bulk enrollment gives thousands of rows the same time. */
 const enrollmentRowId = sql`${enrollments}.rowid`;
 
@@ -32,13 +33,13 @@ export const needsActionQuery = defineQuery(
     const longestWaitId = selectActionEnrollmentIds(db, stepRows, params.today)
       .orderBy(personEnrollment.enteredStepAt, personEnrollment.id)
       .limit(1);
-    const isFromToday = gte(interactions.occurredAt, getDayStart(params.today));
+    const isContactToday = and(isContact, gte(interactions.occurredAt, getDayStart(params.today)));
     return db
       .select({
         ...personSummaryColumns,
         stepName: steps.name,
         enteredStepAt: enrollments.enteredStepAt,
-        wasContactedToday: exists(selectInteractions(db, isFromToday)).mapWith(Boolean),
+        wasContactedToday: exists(selectInteractions(db, isContactToday)).mapWith(Boolean),
       })
       .from(enrollments)
       .innerJoin(people, eq(people.id, enrollments.personId))
@@ -57,10 +58,13 @@ export const needsActionQuery = defineQuery(
   },
 );
 
-/** The captured people who have no interaction and are not in `needsActionQuery`, newest first. */
+/**
+ * The captured people whom nobody has contacted, newest first. It omits those in `needsActionQuery`,
+ * and those who did not answer a call and have an open task.
+ */
 export const uncontactedPeopleQuery = defineQuery(
   'uncontactedPeople',
-  TABLES,
+  [...TABLES, tasks],
   async (db, params: TodayParams): Promise<UncontactedPerson[]> => {
     const stepRows = await db.select().from(steps);
     return db
@@ -70,7 +74,8 @@ export const uncontactedPeopleQuery = defineQuery(
         and(
           eq(people.imported, false),
           buildListedCondition(db, params),
-          notExists(selectInteractions(db)),
+          notExists(selectInteractions(db, isContact)),
+          or(notExists(selectInteractions(db)), notExists(selectOpenTasks(db))),
           notExists(selectActionEnrollmentIds(db, stepRows, params.today)),
         ),
       )
@@ -124,4 +129,13 @@ function selectInteractions(db: Db, condition?: SQL) {
     .select({ personId: interactions.personId })
     .from(interactions)
     .where(and(eq(interactions.personId, people.id), condition));
+}
+
+/** A subquery for the open tasks of the outer query's person. */
+function selectOpenTasks(db: Db) {
+  // Without the unary plus, SQLite can choose the index on `done` over the one on `personId`.
+  return db
+    .select({ personId: tasks.personId })
+    .from(tasks)
+    .where(and(eq(tasks.personId, people.id), sql`+${tasks.done} = 0`));
 }

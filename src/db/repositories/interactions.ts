@@ -49,6 +49,16 @@ export function saveOutcome(
   });
 }
 
+/** Ends the last attempt, whose app did not open. A call is saved as unanswered. */
+export function saveFailedAttempt(context: WriteContext): Promise<void> {
+  return commitAction(context, async action => {
+    const interaction = (await awaitingOutcomeQuery.run(action.db, undefined))?.interaction;
+    if (interaction?.type === 'call')
+      await action.updateRow('interactions', interaction.id, { callOutcome: 'noAnswer' });
+    await awaitingOutcomeId.clear(action.db);
+  });
+}
+
 /** Stops asking for the outcome of the last attempt, which stays logged. */
 export function skipOutcome({ database }: WriteContext): Promise<void> {
   return database.write(awaitingOutcomeId.clear);

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { PAGE_SIZE } from '../../hooks/useLocalQuery';
 import { resumeAppAt } from '../../test/appClock';
 import {
   addDaysToNow,
@@ -77,13 +78,26 @@ test('a volunteer has no switch to everyone', async () => {
   expect(screen.queryByText('Everyone')).toBeNull();
 });
 
-test('a long section shows three rows until more are requested', async () => {
-  const tasks = Array.from({ length: 5 }, () => buildTask({ dueAt: addDaysToNow(-1) }));
-  await renderApp({ rows: { tasks, people: [anna] } });
-  await screen.findByText('Anna');
-  expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+const buildTasks = (length, title, dueAt) =>
+  Array.from({ length }, () => buildTask({ title, dueAt }));
+
+test('six overdue tasks show until more are requested', async () => {
+  await renderApp({ rows: { tasks: buildTasks(8, 'Stale', addDaysToNow(-1)) } });
+  await screen.findByText('Show more');
+  expect(screen.getAllByRole('checkbox')).toHaveLength(6);
 
   await pressControl('Show more');
 
-  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(5));
+  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(8));
+});
+
+test('every task due today shows, however many are overdue', async () => {
+  const tasks = [
+    ...buildTasks(PAGE_SIZE, 'Stale', addDaysToNow(-9)),
+    ...buildTasks(7, 'Current', addDaysToNow(0)),
+  ];
+
+  await renderApp({ rows: { tasks } });
+
+  await waitFor(() => expect(screen.getAllByRole('checkbox', { name: 'Current' })).toHaveLength(7));
 });

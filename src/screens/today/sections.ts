@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { PagedResult } from '../../hooks/useLocalQuery';
 
-const COLLAPSED_ROW_COUNT = 3;
 const EXPANSION_ROW_COUNT = 10;
 
 export interface Section<Item> {
@@ -16,21 +15,24 @@ export function buildSection<Item>({ items = [], hasNextPage }: PagedResult<Item
   return { items, countText: `${items.length}${hasNextPage ? '+' : ''}` };
 }
 
-/** Shows the first few items until the member asks for more, so that later sections stay close. */
-export function useCollapsedSection<Item>(result: PagedResult<Item>): Section<Item> {
-  const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
+/** Shows `collapsedRowCount` items until the member asks for more, to keep later sections close. */
+export function useCollapsedSection<Item>(
+  result: PagedResult<Item>,
+  collapsedRowCount: number,
+): Section<Item> {
+  const [extraRowCount, setExtraRowCount] = useState(0);
+  const rowCount = collapsedRowCount + extraRowCount;
   const { items, countText } = buildSection(result);
   const showMore = () => {
-    const nextRowCount = rowCount + EXPANSION_ROW_COUNT;
-    setRowCount(nextRowCount);
-    if (nextRowCount >= items.length) result.loadNextPage();
+    setExtraRowCount(extraRowCount + EXPANSION_ROW_COUNT);
+    if (rowCount + EXPANSION_ROW_COUNT >= items.length) result.loadNextPage();
   };
   const shownItems = items.slice(0, rowCount);
-  const isExpanded = shownItems.length > COLLAPSED_ROW_COUNT;
+  const isExpanded = shownItems.length > collapsedRowCount;
   return {
     items: shownItems,
     countText,
     showMore: items.length > rowCount || result.hasNextPage ? showMore : undefined,
-    showFewer: isExpanded ? () => setRowCount(COLLAPSED_ROW_COUNT) : undefined,
+    showFewer: isExpanded ? () => setExtraRowCount(0) : undefined,
   };
 }

@@ -18,15 +18,21 @@ export type TodayItem = { id: string } & (
   | { type: 'showMore'; showMore: () => void }
 );
 
+const COLLAPSED_TASK_COUNT = 6;
+const COLLAPSED_PERSON_COUNT = 3;
+
 /** Returns Today's three sections as one list. Only the last one grows as the member scrolls. */
 export function useTodayItems(today: string, scope: ScopeParams): PagedResult<TodayItem> {
   const { t } = useTranslation(['today', 'common']);
   const dueBefore = getDayStart(today, 1);
-  const tasks = usePagedQuery(tasksQuery, { ...scope, done: false, dueBefore });
+  const overdueBefore = getDayStart(today);
+  const tasks = usePagedQuery(tasksQuery, { ...scope, done: false, dueBefore, overdueBefore });
   const uncontacted = usePagedQuery(uncontactedPeopleQuery, { ...scope, today });
   const needingAction = usePagedQuery(needsActionQuery, { ...scope, today });
-  const taskSection = useCollapsedSection(tasks);
-  const uncontactedSection = useCollapsedSection(uncontacted);
+  const dueTodayCount =
+    tasks.items?.filter(({ dueAt }) => dueAt !== null && dueAt >= overdueBefore).length ?? 0;
+  const taskSection = useCollapsedSection(tasks, Math.max(COLLAPSED_TASK_COUNT, dueTodayCount));
+  const uncontactedSection = useCollapsedSection(uncontacted, COLLAPSED_PERSON_COUNT);
 
   const items = [
     ...listItems(t('sections.tasks'), taskSection, task => ({ type: 'task', task })),
