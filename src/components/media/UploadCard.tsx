@@ -26,6 +26,7 @@ export function UploadCard({ upload }: { upload: Upload }) {
   const failureReason = useFailureReason(upload);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const kindLabel = t(`uploads.kinds.${upload.kind}`);
+  const caption = upload.dependencies.find(({ fields }) => fields.id === upload.id)?.fields.caption;
   const buildLabels = (label: string) => ({
     label,
     'aria-label': `${label}, ${kindLabel}, ${upload.subject}`,
@@ -44,6 +45,7 @@ export function UploadCard({ upload }: { upload: Upload }) {
           {kindLabel} · {formatDayAndTime(upload.createdAt, today)}
         </Text>
       </Flex>
+      {typeof caption === 'string' && <Text>{caption}</Text>}
       {failureReason === null ? (
         <UploadStatus upload={upload} />
       ) : (

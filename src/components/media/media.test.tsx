@@ -1,7 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { hrefs } from '../../navigation/hrefs';
 import { buildVoiceNote } from '../../test/factories';
-import { anna, createMediaDevice, recordVoiceNote, synchronizeMedia } from '../../test/media';
+import { rejectMutations } from '../../test/interceptors';
+import {
+  anna,
+  createMediaDevice,
+  getMedia,
+  recordVoiceNote,
+  startRecording,
+  synchronizeMedia,
+} from '../../test/media';
 import { pressControl, renderDevice } from '../../test/renderApp';
 
 let device;
@@ -78,6 +86,21 @@ test('a first playback offline says that it needs a connection', async () => {
   await pressControl('Play voice note');
 
   expect(await screen.findByText(/need a connection/)).toBeVisible();
+});
+
+test('a rejected voice note is one card, with its caption', async () => {
+  device.adapters.network.interceptor = rejectMutations(404, 'not_found');
+  const { recorder } = getMedia(device);
+  await startRecording(device);
+  recorder.setCaption('About her move');
+  await recorder.saveRecording();
+  await device.synchronize();
+
+  await renderDevice(device, hrefs.sync);
+
+  expect(await screen.findByText('About her move')).toBeVisible();
+  await screen.findByRole('button', { name: 'Discard, Voice note, Anna' });
+  expect(screen.getAllByText('Anna')).toHaveLength(1);
 });
 
 describe('a failed upload', () => {

@@ -11,7 +11,7 @@ export type MediaReference = Pick<MediaFile, 'id' | 'kind' | 'personId' | 'media
 
 export interface Upload extends MediaFile {
   /** The unaccepted mutations that the file depends on: its own, and its person's creation. */
-  dependencies: Pick<OutboxEntry, 'actionId' | 'status' | 'errorCode'>[];
+  dependencies: Pick<OutboxEntry, 'actionId' | 'status' | 'errorCode' | 'fields'>[];
 }
 
 /** The files that have not reached their row on the server, oldest first. */
@@ -49,7 +49,12 @@ function listDependencies(db: Db, file: MediaFile): Promise<Upload['dependencies
     eq(outbox.personId, file.personId),
   );
   return db
-    .select({ actionId: outbox.actionId, status: outbox.status, errorCode: outbox.errorCode })
+    .select({
+      actionId: outbox.actionId,
+      status: outbox.status,
+      errorCode: outbox.errorCode,
+      fields: outbox.fields,
+    })
     .from(outbox)
     .where(or(createsPerson, file.actionId ? eq(outbox.actionId, file.actionId) : undefined))
     .orderBy(outbox.sequence);

@@ -29,7 +29,7 @@ export interface UnsentAction {
 const isRejected = eq(outbox.status, 'rejected');
 const hasRejection = sql<boolean>`max(${isRejected})`.mapWith(Boolean);
 
-/** Excludes the mutations that `uploadsQuery` lists, unless that would hide a rejected caption. */
+/** Excludes the mutations that `uploadsQuery` lists. */
 function buildListedCondition(db: Db): SQL | undefined {
   const hasNoFile = (condition?: SQL) =>
     notInArray(
@@ -41,7 +41,7 @@ function buildListedCondition(db: Db): SQL | undefined {
     );
   return or(
     and(not(isRejected), hasNoFile(ne(mediaFiles.uploadState, 'uploaded'))),
-    and(isRejected, or(hasNoFile(), isNotNull(sql`${outbox.fields} ->> 'caption'`))),
+    and(isRejected, hasNoFile()),
   );
 }
 

@@ -53,6 +53,17 @@ test('a voice note and its file count as one pending change', async () => {
   expect(summary.pendingCount).toBe(1);
 });
 
+test.each([
+  [500, { pendingCount: 1, rejectedCount: 0 }],
+  [413, { pendingCount: 0, rejectedCount: 1 }],
+])('an upload that fails with status %d counts as %j', async (status, expected) => {
+  mediaServer.failUploads(status, 'upload_failed');
+
+  await synchronizeMedia(device);
+
+  expect(await device.workspace.database.runQuery(syncSummaryQuery)).toMatchObject(expected);
+});
+
 test('a slow upload does not hold up other changes', async () => {
   await startSlowUpload();
 
