@@ -8,6 +8,7 @@ import { Icon } from '../../components/ui/Icon';
 import {
   ChurchIcon,
   DeviceMobileIcon,
+  ExportIcon,
   EyeIcon,
   ProhibitIcon,
   UserIcon,
@@ -19,6 +20,7 @@ const TOPICS = [
   { key: 'tracking', icon: ProhibitIcon },
   { key: 'visibility', icon: EyeIcon },
   { key: 'storage', icon: DeviceMobileIcon },
+  { key: 'otherApps', icon: ExportIcon },
   { key: 'rights', icon: UserIcon },
 ] as const;
 
