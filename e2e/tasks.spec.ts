@@ -1,5 +1,7 @@
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone';
+import utc from 'dayjs/plugin/utc';
 import { createLogin } from '../dev/testServer';
-import { addDaysToNow } from '../src/test/factories';
 import {
   expect,
   fillField,
@@ -10,10 +12,16 @@ import {
   test,
 } from './support/fixtures';
 
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+const TIME_ZONE = 'Europe/Vienna';
+
 test('Calendar export', async ({ openDevice }) => {
-  const page = await openDevice(await createLogin('leader'), { timezoneId: 'UTC' });
+  const page = await openDevice(await createLogin('leader'), { timezoneId: TIME_ZONE });
   await page.evaluate(() => fakeAdapters.permissions.setStatus('calendar', 'granted'));
-  const tomorrow = addDaysToNow(1).slice(0, 10);
+  const tomorrow = dayjs().tz(TIME_ZONE).add(1, 'day').format('YYYY-MM-DD');
+  const startsAt = dayjs.tz(`${tomorrow} 10:00`, TIME_ZONE).toISOString();
 
   await openTab(page, 'Tasks');
   await pressControl(page, 'New task');
@@ -31,5 +39,5 @@ test('Calendar export', async ({ openDevice }) => {
   await expect(getText(page, /^Tomorrow, 10:00/)).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => [...fakeAdapters.calendar.events.values()]))
-    .toMatchObject([{ title: 'Hospital visit', startsAt: `${tomorrow}T10:00:00.000Z` }]);
+    .toMatchObject([{ title: 'Hospital visit', startsAt }]);
 });

@@ -7,7 +7,8 @@ PRODUCT_EXPORTS = {
     "Planning Center": "Given Name,First Name,Last Name,Home Phone Number,Mobile Phone Number,"
     "Home Email\nThomas,Tom,Vale,{other},{phone},{email}",
     "Breeze": "First Name,Last Name,Work,Home,Mobile,Email\nTom,Vale,,{other},{phone},{email}",
-    "ChurchCRM": "First Name,Last Name,Home Phone,Cell Phone,Email\nTom,Vale,{phone},,{email}",
+    "ChurchCRM": "First Name,Last Name,Home Phone,Cell Phone,Email\n"
+    "Tom,Vale,{other},{phone},{email}",
     "Disciple.Tools": "Name,Phone,Email\nTom Vale,{phone};{other},{email}",
     "Google Contacts": "Name,Given Name,Family Name,Phone 1 - Type,Phone 1 - Value,"
     "E-mail 1 - Value\nMr Tom Vale,Tom,Vale,Mobile,{phone} ::: {other},{email} ::: t@example.org",

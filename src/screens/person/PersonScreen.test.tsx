@@ -12,7 +12,9 @@ import {
   buildStep,
   buildTask,
 } from '../../test/factories';
-import { fillField, pressControl, renderApp } from '../../test/renderApp';
+import { createSignedInDevice } from '../../test/fakeDevices';
+import { loseRequest, PULL_PATH } from '../../test/interceptors';
+import { fillField, pressControl, renderApp, renderDevice } from '../../test/renderApp';
 
 const anna = buildPerson({ firstName: 'Anna', pinnedNote: 'Works nights' });
 const personId = anna.id;
@@ -27,11 +29,20 @@ function renderPerson(rows = {}, role = 'leader') {
 }
 
 test('Church isolation', async () => {
-  await renderPerson({ people: [], notes: [buildNote({ personId, text: 'Confidential' })] });
+  const churchBRows = { people: [anna], notes: [buildNote({ personId, text: 'Confidential' })] };
+  const { device, backend } = await createSignedInDevice({ rows: churchBRows });
+  await device.sessionService.leaveSession();
+  backend.setResponse('GET /me', 200, { member: sam, church: { name: 'Church A' } });
+  // Without a pull, which replaces every row, only separate databases keep the churches apart.
+  device.adapters.network.interceptor = loseRequest(PULL_PATH);
+  await device.sessionService.signIn(sam.email, 'password');
+
+  await renderDevice(device, hrefs.person(personId));
 
   expect(await screen.findByText('This person isn’t available')).toBeVisible();
   expect(screen.queryByText(/Anna|Confidential/)).toBeNull();
   expect(screen.queryByRole('button', { name: 'Add note' })).toBeNull();
+  expect(device.listFilesContaining('Confidential')).not.toEqual([]);
 });
 
 test('a new task opens with this person chosen', async () => {

@@ -4,6 +4,7 @@ import { hrefs } from '../../navigation/hrefs';
 import { resumeAppAt } from '../../test/appClock';
 import { addDaysToNow, buildMember, buildPerson, buildTask } from '../../test/factories';
 import { fillField, pressControl, renderApp } from '../../test/renderApp';
+import { setTimeZone } from '../../test/timeZone';
 
 const TOMORROW = formatLocalDate(addDaysToNow(1));
 
@@ -31,17 +32,20 @@ describe('a new task', () => {
   const renderForm = async rows => (await renderApp({ url: hrefs.newTask(), rows })).device;
 
   test('Calendar export', async () => {
-    const { calendar, permissions } = (await renderForm()).adapters;
+    setTimeZone('Europe/Vienna');
+    const device = await renderForm();
+    const { calendar, permissions } = device.adapters;
     permissions.setStatus('calendar', 'granted');
+    resumeAppAt(device, '2027-06-04T12:00+02:00');
 
-    await fillTask();
+    await fillTask('2027-06-05', '10:00');
     await pressControl(/Export to calendar/, 'switch');
     await screen.findByRole('switch', { checked: true });
     await saveTask();
 
     await waitFor(() =>
       expect([...calendar.events.values()]).toMatchObject([
-        { title: 'Visit', startsAt: `${TOMORROW}T10:00:00.000Z` },
+        { title: 'Visit', startsAt: '2027-06-05T08:00:00.000Z' },
       ]),
     );
   });
