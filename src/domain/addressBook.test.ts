@@ -17,6 +17,11 @@ test.each([
     { givenName: '', familyName: 'Whitlock' },
     { firstName: 'Whitlock', lastName: null },
   ],
+  [
+    { givenName: 'Anna\u0000', familyName: 'King\ud83d' },
+    { firstName: 'Anna', lastName: 'King\ufffd' },
+  ],
+  [{ givenName: '\u0085', familyName: '', company: 'Bakery' }, null],
   [{ givenName: '', familyName: '', company: 'Lakeside Plumbing' }, null],
 ])('the contact %j has the name %j', (contact, expectedName) => {
   expect(buildEntries(contact)[0].name).toEqual(expectedName);

@@ -4,6 +4,7 @@ import type { DeviceContact } from '../adapters/contacts';
 import { formatFullName, type PersonName } from './names';
 import type { Region } from './phoneNumbers';
 import { extractPhoneDigits, normalizeSearchText, splitSearchWords } from './searchText';
+import { sanitizeText } from './text';
 
 export interface AddressBookEntry {
   /** The `deviceContactId` of a person who is imported from this contact. */
@@ -70,7 +71,7 @@ function buildPersonName({ givenName, middleName, familyName }: DeviceContact): 
 }
 
 function joinWords(...parts: (string | null | undefined)[]): string {
-  return parts.join(' ').replace(/\s+/g, ' ').trim();
+  return sanitizeText(parts.join(' ')).replace(/\s+/g, ' ');
 }
 
 /** Orders as the people list does, with the contacts that have no personal name last. */

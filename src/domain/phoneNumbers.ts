@@ -7,6 +7,9 @@ import {
 
 export type Region = CountryCode;
 
+/** A plus sign and 15 digits. Some national plans, such as Germany's, allow longer numbers. */
+const MAX_E164_LENGTH = 16;
+
 export function parseRegion(regionCode: string | null): Region | null {
   return regionCode !== null && isSupportedCountry(regionCode) ? regionCode : null;
 }
@@ -14,7 +17,8 @@ export function parseRegion(regionCode: string | null): Region | null {
 /** Returns `text` in E.164, reading a national number in `region`, or null if it is invalid. */
 export function normalizePhoneNumber(text: string, region: Region | null): string | null {
   const phoneNumber = parsePhoneNumberFromString(text, region ?? undefined);
-  return phoneNumber?.isValid() ? phoneNumber.number : null;
+  if (!phoneNumber?.isValid()) return null;
+  return phoneNumber.number.length <= MAX_E164_LENGTH ? phoneNumber.number : null;
 }
 
 export function formatPhoneNumber(e164Number: string): string {

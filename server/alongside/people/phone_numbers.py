@@ -4,6 +4,9 @@ import re
 
 import phonenumbers
 
+#: A plus sign and 15 digits. Some national plans, such as Germany's, allow longer numbers.
+MAX_E164_LENGTH = 16
+
 
 def normalize_phone_number(
     text: str, region: str | None, *, require_assigned_range: bool = False
@@ -16,7 +19,8 @@ def normalize_phone_number(
     is_well_formed = not require_assigned_range and _has_national_format(number)
     if not (is_well_formed or _has_assigned_range(number)):
         return None
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+    e164_number = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+    return e164_number if len(e164_number) <= MAX_E164_LENGTH else None
 
 
 def is_possible_phone_number(e164_number: str) -> bool:

@@ -6,13 +6,14 @@ import { object } from 'yup';
 import type { ContactAttempt } from '../../db/queries/interactions';
 import { saveOutcome } from '../../db/repositories/interactions';
 import { fieldLimits } from '../../domain/fieldLimits.generated';
+import { sanitizeOptionalText } from '../../domain/text';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { formatDate } from '../../i18n/dates';
 import { hrefs } from '../../navigation/hrefs';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { useForm } from '../form/useForm';
-import { buildTextSchema, trimToNull } from '../form/validation';
+import { buildTextSchema } from '../form/validation';
 
 const FOLLOW_UP_HOUR = 10;
 
@@ -33,7 +34,7 @@ export function useOutcomeForm({ interaction, person }: ContactAttempt, onClose:
     initialValues: { callOutcome: interaction.callOutcome, summary: '' },
     async onSubmit({ callOutcome, summary }) {
       const dueAt = followUpDueAt.current;
-      const outcome = { callOutcome, summary: trimToNull(summary) };
+      const outcome = { callOutcome, summary: sanitizeOptionalText(summary) };
       const followUp = dueAt === null ? undefined : { title, dueAt, reminderMinutesBefore: 0 };
       return { dueAt, taskId: await saveOutcome(workspace, interaction, outcome, followUp) };
     },

@@ -7,13 +7,13 @@ import {
   normalizePhoneNumber,
   type Region,
 } from '../../domain/phoneNumbers';
+import { sanitizeOptionalText, sanitizeText } from '../../domain/text';
 import type { PhoneValues } from '../form/PhoneField';
 import {
   buildEmailSchema,
   buildRequiredTextSchema,
   buildTextSchema,
   phoneSchema,
-  trimToNull,
 } from '../form/validation';
 
 export interface PersonValues extends PhoneValues {
@@ -26,7 +26,7 @@ export interface PersonValues extends PhoneValues {
 }
 
 export const personFieldSchemas = {
-  firstName: buildRequiredTextSchema(fieldLimits.PersonRow.firstName),
+  firstName: buildRequiredTextSchema(fieldLimits.PersonRow.firstName).transform(sanitizeText),
   lastName: buildTextSchema(fieldLimits.PersonRow.lastName),
   phone: phoneSchema,
   email: buildEmailSchema(fieldLimits.PersonRow.email),
@@ -52,12 +52,12 @@ export function buildPersonValues(deviceRegion: Region | null, person?: Person):
 /** Converts the form's values to the fields of a person's row. */
 export function parsePersonValues(values: PersonValues) {
   return {
-    firstName: values.firstName.trim(),
-    lastName: trimToNull(values.lastName),
+    firstName: sanitizeText(values.firstName),
+    lastName: sanitizeOptionalText(values.lastName),
     phone: normalizePhoneNumber(values.phone, values.phoneRegion),
-    email: trimToNull(values.email),
-    socialHandle: trimToNull(values.socialHandle),
+    email: sanitizeOptionalText(values.email),
+    socialHandle: sanitizeOptionalText(values.socialHandle),
     socialNetwork: values.socialNetwork,
-    pinnedNote: trimToNull(values.pinnedNote),
+    pinnedNote: sanitizeOptionalText(values.pinnedNote),
   } satisfies Partial<Person>;
 }

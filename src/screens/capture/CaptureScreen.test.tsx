@@ -154,3 +154,25 @@ test('leaving with unsaved input needs a confirmation', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
 });
+
+test('pasted characters that the server rejects are not saved', async () => {
+  const { device } = await renderApp({ url: hrefs.capture });
+  await fillField('First name', 'Anna\u0000');
+  await fillField('Last name', 'van\u0000Dijk');
+
+  await pressControl('Save');
+
+  await screen.findByRole('button', { name: 'Open' });
+  expect(await device.listRows('people')).toMatchObject([
+    { firstName: 'Anna', lastName: 'van Dijk' },
+  ]);
+});
+
+test('a first name of only control characters is blank', async () => {
+  await renderApp({ url: hrefs.capture });
+  await fillField('First name', '\u0085');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Please fill this in.')).toBeVisible();
+});

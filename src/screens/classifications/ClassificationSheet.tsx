@@ -9,6 +9,7 @@ import { addClassification, updateClassification } from '../../db/repositories/c
 import type { Classification } from '../../db/tables';
 import { fieldLimits } from '../../domain/fieldLimits.generated';
 import { normalizeSearchText } from '../../domain/searchText';
+import { sanitizeText } from '../../domain/text';
 import { useWorkspace } from '../../hooks/useWorkspace';
 
 interface ClassificationSheetProps {
@@ -38,12 +39,14 @@ export function ClassificationSheet(props: ClassificationSheetProps) {
     return context.createError({ message: () => t(key, { name: duplicate.name }) });
   });
   const form = useForm({
-    schema: object({ name: nameSchema }),
+    schema: object({ name: nameSchema.transform(sanitizeText) }),
     initialValues: { name: classification?.name ?? '' },
     onSubmit: ({ name }) =>
       classification
-        ? updateClassification(workspace, tableName, classification.id, { name: name.trim() })
-        : addClassification(workspace, tableName, name.trim()),
+        ? updateClassification(workspace, tableName, classification.id, {
+            name: sanitizeText(name),
+          })
+        : addClassification(workspace, tableName, sanitizeText(name)),
     onSaved: onClose,
   });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useForm } from '../../components/form/useForm';
 import { createPipeline, type PipelineDraft } from '../../db/repositories/pipelines';
+import { sanitizeText } from '../../domain/text';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { hrefs } from '../../navigation/hrefs';
 import { ManagerOnly } from '../../navigation/ManagerOnly';
@@ -23,7 +24,7 @@ export function NewPipelineScreen() {
   const form = useForm({
     schema: pipelineSchema,
     initialValues,
-    onSubmit: draft => createPipeline(workspace, { ...draft, name: draft.name.trim() }),
+    onSubmit: draft => createPipeline(workspace, { ...draft, name: sanitizeText(draft.name) }),
     onSaved: pipelineId => router.replace(hrefs.board(pipelineId)),
   });
   return (

@@ -6,6 +6,7 @@ import { MissingScreen } from '../../components/layout/MissingScreen';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { pipelinesQuery, type PipelineWithSteps } from '../../db/queries/pipelines';
 import { updatePipeline, type PipelineDraft } from '../../db/repositories/pipelines';
+import { sanitizeText } from '../../domain/text';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -36,7 +37,10 @@ function PipelineEditForm({ pipeline }: { pipeline: PipelineWithSteps }) {
     schema: pipelineSchema,
     initialValues: { name, archived, steps },
     onSubmit: draft =>
-      updatePipeline(workspace, id, form.initialValues, { ...draft, name: draft.name.trim() }),
+      updatePipeline(workspace, id, form.initialValues, {
+        ...draft,
+        name: sanitizeText(draft.name),
+      }),
     onSaved: navigateBack,
   });
   return (

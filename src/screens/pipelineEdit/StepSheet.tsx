@@ -10,11 +10,12 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { TextButton } from '../../components/ui/TextButton';
 import type { StepDraft } from '../../db/repositories/pipelines';
 import { fieldLimits } from '../../domain/fieldLimits.generated';
+import { sanitizeText } from '../../domain/text';
 
 const { min, max } = fieldLimits.StepRow.staleAfterDays;
 
 const schema = object({
-  name: buildRequiredTextSchema(fieldLimits.StepRow.name),
+  name: buildRequiredTextSchema(fieldLimits.StepRow.name).transform(sanitizeText),
   staleAfterDays: buildIntegerSchema({ min, max }, () =>
     translate('step.invalidThreshold', { ns: 'pipelines', min, max }),
   ),
@@ -41,7 +42,7 @@ export function StepSheet({ title, step, removalAction, onSubmit, onClose }: Ste
     onSubmit: async ({ name, actionNeeded, staleAfterDays }) =>
       onSubmit({
         ...step,
-        name: name.trim(),
+        name: sanitizeText(name),
         actionNeeded,
         staleAfterDays: staleAfterDays.trim() === '' ? null : Number(staleAfterDays),
       }),

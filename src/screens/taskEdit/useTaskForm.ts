@@ -9,6 +9,7 @@ import { addTask, updateTask } from '../../db/repositories/tasks';
 import { pickChangedValues } from '../../domain/changedValues';
 import { fieldLimits } from '../../domain/fieldLimits.generated';
 import { listTaskAssignees } from '../../domain/tasks';
+import { sanitizeText } from '../../domain/text';
 import { useMembers } from '../../hooks/useMembers';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { navigateBack } from '../../navigation/navigateBack';
@@ -70,7 +71,7 @@ export function useTaskForm(
 
 function buildSchema(isAssigneeValid: (values: TaskValues) => boolean) {
   return object({
-    title: buildRequiredTextSchema(fieldLimits.TaskRow.title),
+    title: buildRequiredTextSchema(fieldLimits.TaskRow.title).transform(sanitizeText),
     dueAt: string()
       .nullable()
       .test({
@@ -90,7 +91,14 @@ function buildSchema(isAssigneeValid: (values: TaskValues) => boolean) {
 function buildFields(values: TaskValues) {
   const { title, person, dueAt, reminderMinutesBefore, assigneeId, isExported } = values;
   const personId = person?.id ?? null;
-  return { title: title.trim(), personId, dueAt, reminderMinutesBefore, assigneeId, isExported };
+  return {
+    title: sanitizeText(title),
+    personId,
+    dueAt,
+    reminderMinutesBefore,
+    assigneeId,
+    isExported,
+  };
 }
 
 async function reportFailedExport({ database, services }: Workspace, taskId: string) {

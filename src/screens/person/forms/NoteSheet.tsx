@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { addNote } from '../../../db/repositories/notes';
 import type { Note } from '../../../db/tables';
 import { fieldLimits } from '../../../domain/fieldLimits.generated';
+import { sanitizeText } from '../../../domain/text';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { showSnackbar } from '../../../stores/snackbarStore';
 import { RemovedPersonBanner } from './RemovedPersonBanner';
@@ -21,7 +22,9 @@ interface NoteSheetProps {
 
 const NOTE_KINDS = ['note', 'comment', 'prayer'] as const;
 
-const schema = object({ text: buildRequiredTextSchema(fieldLimits.NoteRow.text) });
+const schema = object({
+  text: buildRequiredTextSchema(fieldLimits.NoteRow.text).transform(sanitizeText),
+});
 
 export function NoteSheet({ personId, initialKind, onClose }: NoteSheetProps) {
   const { t } = useTranslation('person');
@@ -31,7 +34,7 @@ export function NoteSheet({ personId, initialKind, onClose }: NoteSheetProps) {
   const form = useForm({
     schema,
     initialValues: { text: '' },
-    onSubmit: ({ text }) => addNote(workspace, { personId, kind, text: text.trim() }),
+    onSubmit: ({ text }) => addNote(workspace, { personId, kind, text: sanitizeText(text) }),
     onSaved() {
       onClose();
       showSnackbar(t('entrySaved'));

@@ -3,9 +3,10 @@ import { object } from 'yup';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useForm } from '../../../components/form/useForm';
-import { buildTextSchema, trimToNull } from '../../../components/form/validation';
+import { buildTextSchema } from '../../../components/form/validation';
 import { updatePerson } from '../../../db/repositories/people';
 import { fieldLimits } from '../../../domain/fieldLimits.generated';
+import { sanitizeOptionalText } from '../../../domain/text';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
 interface PinnedNoteSheetProps {
@@ -25,7 +26,7 @@ export function PinnedNoteSheet({ personId, initialText, onClose }: PinnedNoteSh
     async onSubmit({ text }) {
       // Saving unedited text would undo a teammate's edit that has arrived since the form opened.
       if (text === initialText) return;
-      await updatePerson(workspace, personId, { pinnedNote: trimToNull(text) });
+      await updatePerson(workspace, personId, { pinnedNote: sanitizeOptionalText(text) });
     },
     onSaved: onClose,
   });

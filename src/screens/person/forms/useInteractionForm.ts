@@ -2,14 +2,11 @@ import { t } from 'i18next';
 import { object, string } from 'yup';
 import type { Clock } from '../../../adapters/clock';
 import { useForm } from '../../../components/form/useForm';
-import {
-  buildIntegerSchema,
-  buildTextSchema,
-  trimToNull,
-} from '../../../components/form/validation';
+import { buildIntegerSchema, buildTextSchema } from '../../../components/form/validation';
 import { logInteraction } from '../../../db/repositories/interactions';
 import type { Interaction } from '../../../db/tables';
 import { fieldLimits } from '../../../domain/fieldLimits.generated';
+import { sanitizeOptionalText } from '../../../domain/text';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { showSnackbar } from '../../../stores/snackbarStore';
 
@@ -55,7 +52,7 @@ export function useInteractionForm(personId: string, onClose: () => void) {
         occurredAt,
         callOutcome: type === 'call' ? callOutcome : null,
         durationMin: durationMin.trim() === '' ? null : Number(durationMin),
-        summary: trimToNull(summary),
+        summary: sanitizeOptionalText(summary),
       }),
     onSaved() {
       onClose();
