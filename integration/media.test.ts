@@ -8,18 +8,15 @@ import { addTask } from '../src/db/repositories/tasks';
 import { retractVoiceNote } from '../src/db/repositories/voiceNotes';
 import { findFailureCode } from '../src/services/media/uploadSchedule';
 import { buildClassification } from '../src/test/factories';
-import { getMedia, listUploads, startRecording, synchronizeMedia } from '../src/test/media';
+import {
+  getMedia,
+  listUploads,
+  recordVoiceNote,
+  startRecording,
+  synchronizeMedia,
+} from '../src/test/media';
 import { assignPerson, createChurch, createSteps, erasePerson } from './support/churches';
 import { startDevice } from './support/devices';
-
-/** Saves at the real time, because the server compares that time with its own clock. */
-async function recordVoiceNote(device, personId) {
-  const id = await startRecording(device, personId);
-  await getMedia(device).recorder.stopRecording();
-  device.adapters.clock.now = () => new Date();
-  await getMedia(device).recorder.saveRecording();
-  return id;
-}
 
 /** Returns the content of the device's only voice note, as a data URI. */
 async function loadVoiceFile(device) {
@@ -103,6 +100,31 @@ describe('with a volunteer’s and a leader’s device', () => {
     expect(await volunteerDevice.listOutbox()).toEqual([]);
     expect(volunteerDevice.adapters.files.listPaths()).toEqual([]);
   });
+
+  test.each([
+    ['saved', device => getMedia(device).recorder.saveRecording()],
+    [
+      'recovered',
+      async device => {
+        await device.restart();
+        await getMedia(device).uploads.uploadDueFiles();
+      },
+    ],
+  ])(
+    'a recording that is %s after a reassignment arrives as a late entry',
+    async (_, saveDraft) => {
+      await startRecording(volunteerDevice, personId);
+      await assignPerson(leader, personId, leader);
+      await volunteerDevice.synchronize();
+
+      await saveDraft(volunteerDevice);
+      await synchronizeBoth();
+
+      expect(await leaderDevice.listRows('voiceNotes')).toMatchObject([
+        { mediaKey: expect.any(String) },
+      ]);
+    },
+  );
 
   test('a recording about a person who was deleted meanwhile stays with its author', async () => {
     await recordVoiceNote(volunteerDevice, personId);

@@ -55,28 +55,42 @@ export async function saveDownload(
 
 /** Marks a file as uploaded and writes `mediaKey` to its row, unless the file was discarded. */
 export function completeUpload(context: WriteContext, id: string, mediaKey: string): Promise<void> {
-  return commitAction(context, async ({ db, id: actionId, time, generateId }) => {
-    const file = await findMediaFile(db, { id });
+  return commitAction(context, async action => {
+    const file = await findMediaFile(action.db, { id });
     if (!file) return;
     const mutation: RowMutation =
       file.kind === 'voice'
         ? { table: 'voiceNotes', op: 'update', fields: { id, mediaKey } }
         : { table: 'people', op: 'update', fields: { id: file.personId, photoKey: mediaKey } };
-
-    // `Action.updateRow` does not fit: a late entry's row has already left this device, and a photo
-    // must compete with the time at which it was taken, or it would replace a newer one.
-    await db.insert(outbox).values({
-      ...mutation,
-      id: generateId(),
-      actionId,
-      clientTime: file.kind === 'photo' ? file.createdAt : time,
-      personId: file.personId,
-      subject: file.subject,
-      status: 'pending',
+    await enqueueFileMutation(action, file, mutation);
+    await updateMediaFile(action.db, id, {
+      uploadState: 'uploaded',
+      mediaKey,
+      actionId: action.id,
     });
-    await applyMutation(db, mutation);
-    await updateMediaFile(db, id, { uploadState: 'uploaded', mediaKey, actionId });
   });
+}
+
+/**
+ * Enqueues `mutation` with the time at which `file` was made, not that of `action`: a recording must
+ * precede a later reassignment, and a photo must not replace a newer one. Unlike `Action.updateRow`,
+ * this does not need the row, which can already have left this device.
+ */
+export async function enqueueFileMutation(
+  action: Action,
+  file: MediaFile,
+  mutation: RowMutation,
+): Promise<void> {
+  await action.db.insert(outbox).values({
+    ...mutation,
+    id: action.generateId(),
+    actionId: action.id,
+    clientTime: file.createdAt,
+    personId: file.personId,
+    subject: file.subject,
+    status: 'pending',
+  });
+  await applyMutation(action.db, mutation);
 }
 
 /**

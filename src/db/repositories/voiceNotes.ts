@@ -1,8 +1,15 @@
 import { roundDurationSec } from '../../domain/recordingDuration';
+import { sanitizeOptionalText } from '../../domain/text';
 import { commitAction, MissingRowError, type Action, type WriteContext } from '../action';
 import { findMediaFile } from '../queries/mediaFiles';
 import type { RecordingDraft } from '../schema';
-import { deleteMediaFile, updateMediaFile, writeNewMediaFile } from './mediaFiles';
+import type { VoiceNote } from '../tables';
+import {
+  deleteMediaFile,
+  enqueueFileMutation,
+  updateMediaFile,
+  writeNewMediaFile,
+} from './mediaFiles';
 
 export interface DraftFile {
   id: string;
@@ -35,17 +42,18 @@ export function addVoiceNote(context: WriteContext, { id, draft }: DraftFile): P
     const file = await findMediaFile(action.db, { id });
     if (!file) throw new MissingRowError(`mediaFiles has no row ${id}`);
     if (!file.draft) return;
-    await action.createRow('voiceNotes', {
+    const fields: VoiceNote = {
       id,
       personId: file.personId,
       mediaKey: null,
       durationSec: roundDurationSec(draft.durationMs),
-      caption: draft.caption.trim() || null,
+      caption: sanitizeOptionalText(draft.caption),
       byMemberId: action.memberId,
       createdAt: file.createdAt,
       retractedAt: null,
       retractedBy: null,
-    });
+    };
+    await enqueueFileMutation(action, file, { table: 'voiceNotes', op: 'create', fields });
     await updateMediaFile(action.db, id, { draft: null, actionId: action.id });
   });
 }
