@@ -37,8 +37,8 @@ function getColumn(page, stepName) {
   return page.getByRole('group', { name: stepName });
 }
 
-/** Presses a card until its lifted copy appears. */
-async function liftCard(page, firstName) {
+/** Presses a card until its drag preview appears. */
+async function startDrag(page, firstName) {
   await getText(page, firstName).hover();
   await page.mouse.down();
   await expect(getText(page, firstName)).toHaveCount(2);
@@ -72,7 +72,7 @@ test('Move step', async ({ openDevice }) => {
   const page = await openDevice(leader, { viewport: { width: 480, height: 844 } });
   await openBoard(page);
 
-  await liftCard(page, 'Anna');
+  await startDrag(page, 'Anna');
   await page.mouse.move(400, 300, { steps: 10 });
   await expect(getText(page, 'Let go to move to First call')).toBeVisible();
   await page.mouse.up();
@@ -88,7 +88,7 @@ test('holding a card at the edge scrolls the board to its last step', async ({ o
   const page = await openDevice(await createChurch());
   await openBoard(page);
 
-  await liftCard(page, 'Anna');
+  await startDrag(page, 'Anna');
   await page.mouse.move(385, 300, { steps: 10 });
   await expect(getColumn(page, 'Home group')).toBeInViewport({ ratio: 0.9 });
   await page.mouse.up();

@@ -11,7 +11,7 @@ import type { Enrollment } from '../../db/tables';
 import { spacing } from '../../theme/tokens';
 import { BoardColumn } from './BoardColumn';
 import { BOARD_PADDING, COLUMN_GAP, computeBoardLayout } from './boardLayout';
-import { LiftedCard } from './LiftedCard';
+import { DragPreview } from './DragPreview';
 import { useCardDrag } from './useCardDrag';
 
 /** A pipeline's steps as columns, between which its cards can be dragged. */
@@ -27,7 +27,7 @@ export function Board({ pipeline }: { pipeline: PipelineSummary }) {
     pressedCard,
     draggedCard,
     pointer,
-    liftedCard,
+    previewCard,
     targetStep,
   } = useCardDrag(pipeline.steps, layout);
   const [movingEnrollment, setMovingEnrollment] = useState<Enrollment | null>(null);
@@ -53,16 +53,16 @@ export function Board({ pipeline }: { pipeline: PipelineSummary }) {
                 pipeline={pipeline}
                 step={step}
                 width={layout.columnWidth}
-                liftedEnrollmentId={liftedCard?.enrollment.id ?? null}
+                draggedEnrollmentId={previewCard?.enrollment.id ?? null}
                 isDropTarget={step.id === targetStep?.id}
                 pressedCard={pressedCard}
                 onMove={setMovingEnrollment}
               />
             ))}
           </Animated.ScrollView>
-          {liftedCard && (
-            <LiftedCard
-              card={liftedCard}
+          {previewCard && (
+            <DragPreview
+              card={previewCard}
               width={layout.columnWidth}
               pointer={pointer}
               draggedCard={draggedCard}

@@ -14,17 +14,17 @@ import { CardContent, type CardContentProps } from './CardContent';
 import type { TouchedCard } from './useCardDrag';
 
 export interface BoardCardProps extends CardContentProps {
-  isLifted: boolean;
+  isDragged: boolean;
   pressedCard: SharedValue<TouchedCard | null>;
   onMove: (enrollment: Enrollment) => void;
 }
 
 export const BoardCard = memo(function BoardCard(props: BoardCardProps) {
-  const { enrollment, step, isLifted, pressedCard, onMove } = props;
+  const { enrollment, step, isDragged, pressedCard, onMove } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.container, isLifted && styles.lifted]}>
+    <View style={[styles.container, isDragged && styles.dragged]}>
       <PressableSurface
         // With the card as the touch target, `locationX` and `locationY` are relative to it.
         pointerEvents="box-only"
@@ -33,7 +33,7 @@ export const BoardCard = memo(function BoardCard(props: BoardCardProps) {
         }
         onPressOut={() => pressedCard.set(null)}
         onPress={() => {
-          if (!isLifted) router.navigate(hrefs.person(enrollment.personId));
+          if (!isDragged) router.navigate(hrefs.person(enrollment.personId));
         }}
         style={styles.card}
       >
@@ -51,7 +51,7 @@ export const BoardCard = memo(function BoardCard(props: BoardCardProps) {
 
 const useStyles = createStyleHook(colors => ({
   container: { marginHorizontal: spacing.xs, marginBottom: spacing.sm },
-  lifted: { opacity: DISABLED_OPACITY },
+  dragged: { opacity: DISABLED_OPACITY },
   card: { borderRadius: radii.md, backgroundColor: colors.field },
   moveButton: { position: 'absolute', right: 0, bottom: 0, maxWidth: '55%' },
 }));

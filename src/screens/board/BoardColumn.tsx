@@ -13,17 +13,17 @@ import { ColumnHeader, type ColumnHeaderProps } from './ColumnHeader';
 interface BoardColumnProps
   extends ColumnHeaderProps, Pick<BoardCardProps, 'pressedCard' | 'onMove'> {
   width: number;
-  liftedEnrollmentId: string | null;
+  draggedEnrollmentId: string | null;
   isDropTarget: boolean;
 }
 
 export function BoardColumn(props: BoardColumnProps) {
-  const { pipeline, step, width, liftedEnrollmentId, isDropTarget, ...cardProps } = props;
+  const { pipeline, step, width, draggedEnrollmentId, isDropTarget, ...cardProps } = props;
   const { t } = useTranslation('pipelines');
   const styles = useStyles();
   const enrollments = usePagedQuery(stepEnrollmentsQuery, { stepId: step.id });
   const items = enrollments.isError ? undefined : enrollments.items;
-  const rejectsDrop = liftedEnrollmentId !== null && step.archived;
+  const rejectsDrop = draggedEnrollmentId !== null && step.archived;
   return (
     <View
       role="group"
@@ -44,7 +44,7 @@ export function BoardColumn(props: BoardColumnProps) {
             {...cardProps}
             enrollment={item}
             step={step}
-            isLifted={item.id === liftedEnrollmentId}
+            isDragged={item.id === draggedEnrollmentId}
           />
         )}
         onEndReached={enrollments.loadNextPage}

@@ -42,14 +42,14 @@ async function findCard(stepName, personName) {
   return within(await screen.findByLabelText(stepName)).findByRole('button', { name: personName });
 }
 
-/** The lifted card is a copy, which is hidden from screen readers. */
+/** The drag preview is a copy, which is hidden from screen readers. */
 function waitForCardCount(count) {
   return waitFor(() =>
     expect(screen.getAllByText('8 days', { includeHiddenElements: true })).toHaveLength(count),
   );
 }
 
-/** Lifts Anna's card and holds it over the second column. */
+/** Drags Anna's card and holds it over the second column. */
 async function dragToSecondColumn() {
   const card = await findCard('First call', /Anna/);
   const gesture = createGestureController('cardDrag');

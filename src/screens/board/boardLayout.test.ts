@@ -36,7 +36,7 @@ test('the board does not scroll away from its edges', () => {
   expect(computeScrollDistance(250, 70)).toBe(0);
 });
 
-test('lifting a card near an edge does not scroll the board', () => {
+test('starting a drag near an edge does not scroll the board', () => {
   expect(computeScrollDistance(40, -2)).toBe(0);
 });
 

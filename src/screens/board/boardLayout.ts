@@ -10,7 +10,7 @@ export interface BoardLayout {
   maxScrollOffset: number;
 }
 
-/** The finger's position in the board's viewport, and how far it has moved since the lift. */
+/** The finger's position in the board's viewport, and how far it has moved during the drag. */
 export interface Pointer {
   x: number;
   y: number;
@@ -24,7 +24,7 @@ const MAX_COLUMN_WIDTH = 340;
 
 const EDGE_ZONE_WIDTH = 64;
 const MAX_SCROLL_POINTS_PER_MS = 0.6;
-/** A card that is lifted inside an edge zone must move this far toward the edge to scroll. */
+/** A drag that starts inside an edge zone must move this far toward the edge to scroll. */
 const MIN_TRANSLATION_TO_SCROLL = 8;
 
 export function computeBoardLayout(viewportWidth: number, columnCount: number): BoardLayout {

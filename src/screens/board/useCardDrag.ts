@@ -22,38 +22,38 @@ const LONG_PRESS_MS = 400;
 const CARD_CHECK_DELAY_MS = 300;
 
 /**
- * Drags a card between the columns of `steps`. The board has one gesture, and the lifted card is a
+ * Drags a card between the columns of `steps`. The board has one gesture, and the drag preview is a
  * copy, so a drag continues when its card is recycled or a pull removes it from its column.
  */
 export function useCardDrag(steps: Step[], layout: BoardLayout) {
   const moveEnrollment = useMoveEnrollment(steps);
   const hasReducedMotion = useReducedMotion();
-  const [liftedCard, setLiftedCard] = useState<TouchedCard | null>(null);
+  const [previewCard, setPreviewCard] = useState<TouchedCard | null>(null);
   const [hoveredIndex, setHoveredIndex] = useState<number | null>(null);
 
   // A card sets `pressedCard` while it is pressed. The gesture's activation ends that press.
   const pressedCard = useSharedValue<TouchedCard | null>(null);
-  // The UI thread's counterpart of `liftedCard`, from the lift until the release.
+  // The UI thread's counterpart of `previewCard`, from the start of a drag until the release.
   const draggedCard = useSharedValue<TouchedCard | null>(null);
   const pointer = useSharedValue<Pointer>({ x: 0, y: 0, translationX: 0 });
   const cardCheckTimer = useSharedValue<ReturnType<typeof setTimeout> | undefined>(undefined);
   const { scrollViewRef, scrollOffset, handleScroll } = useEdgeScroll(
     layout,
     pointer,
-    liftedCard !== null,
+    previewCard !== null,
   );
 
   const findTargetStep = (card: TouchedCard, columnIndex: number | null) => {
     const step = columnIndex === null ? undefined : steps[columnIndex];
     return step && !step.archived && step.id !== card.step.id ? step : null;
   };
-  const liftCard = (card: TouchedCard) => {
+  const startDrag = (card: TouchedCard) => {
     playDragHaptic();
-    setLiftedCard(card);
+    setPreviewCard(card);
   };
   const dropCard = (card: TouchedCard, columnIndex: number | null) => {
     // The copy fades out first.
-    setTimeout(() => setLiftedCard(null), durationsMs.release);
+    setTimeout(() => setPreviewCard(null), durationsMs.release);
     const targetStep = findTargetStep(card, columnIndex);
     if (targetStep) moveEnrollment(card.enrollment.id, targetStep.id);
     else playDragHaptic();
@@ -79,7 +79,7 @@ export function useCardDrag(steps: Step[], layout: BoardLayout) {
       const card = pressedCard.get();
       pointer.set({ x, y, translationX: 0 });
       draggedCard.set(card);
-      if (card) scheduleOnRN(liftCard, card);
+      if (card) scheduleOnRN(startDrag, card);
     },
     onUpdate: ({ x, y, translationX }) => {
       pointer.set({ x, y, translationX });
@@ -101,7 +101,7 @@ export function useCardDrag(steps: Step[], layout: BoardLayout) {
     },
   );
 
-  const targetStep = liftedCard && findTargetStep(liftedCard, hoveredIndex);
+  const targetStep = previewCard && findTargetStep(previewCard, hoveredIndex);
   return {
     gesture,
     scrollViewRef,
@@ -109,7 +109,7 @@ export function useCardDrag(steps: Step[], layout: BoardLayout) {
     pressedCard,
     draggedCard,
     pointer,
-    liftedCard,
+    previewCard,
     targetStep,
   };
 }

@@ -7,7 +7,7 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 export type OverridableSkip = Extract<ImportOutcome, { values: unknown }>;
 
 type Section = 'skipped' | 'created';
-export type SummaryItem = { id: Section } | { id: string; outcome: ImportOutcome };
+type SummaryItem = { id: Section } | { id: string; outcome: ImportOutcome };
 
 export function useImportSummary(initialOutcomes: ImportOutcome[]) {
   const workspace = useWorkspace();

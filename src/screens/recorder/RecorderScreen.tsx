@@ -21,8 +21,8 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParameter } from '../../navigation/useRouteParameter';
 import { spacing } from '../../theme/tokens';
 import { ColorModeOverride } from '../../theme/useTheme';
+import { RecorderButtons } from './RecorderButtons';
 import { RecorderDisplay } from './RecorderDisplay';
-import { RecorderKeys } from './RecorderKeys';
 import { useRecorder } from './useRecorder';
 
 export function RecorderScreen() {
@@ -86,7 +86,7 @@ function Recorder() {
               returnKeyType="done"
             />
           )}
-          <RecorderKeys controls={controls} />
+          <RecorderButtons controls={controls} />
         </Flex>
       </KeyboardAvoidingView>
       {(phase === 'recording' || playback.isActive) && <KeepAwake />}

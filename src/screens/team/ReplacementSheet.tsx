@@ -50,7 +50,7 @@ export function ReplacementSheet({ member, mode, onClose }: ReplacementSheetProp
       label: displayName,
       description: t('personCount', { count: personCount }),
     }));
-  const nobodyOption = {
+  const unassignedOption = {
     value: null,
     label: t('replacement.nobody'),
     description: t('replacement.nobodyDescription'),
@@ -73,7 +73,7 @@ export function ReplacementSheet({ member, mode, onClose }: ReplacementSheetProp
             : t('replacement.hint', { count: member.personCount })
         }
         error={form.getError('replacementMemberId')}
-        options={mode === 'deactivate' ? [...options, nobodyOption] : options}
+        options={mode === 'deactivate' ? [...options, unassignedOption] : options}
         value={form.values.replacementMemberId}
         onChange={id => form.setValue('replacementMemberId', id)}
       />

@@ -7,7 +7,7 @@ import type { MediaStorage } from './mediaStorage';
 
 export type VoiceReference = Pick<VoiceNote, 'id' | 'personId' | 'mediaKey'>;
 
-export interface PlayerState {
+interface PlayerState {
   voiceNoteId: string | null;
   /** `loading` includes the download. `starting` lasts until the system reports sound. */
   phase: 'idle' | 'loading' | 'starting' | 'playing' | 'paused' | 'failed';

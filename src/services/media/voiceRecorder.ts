@@ -17,7 +17,7 @@ const CHECKPOINT_INTERVAL_MS = 5_000;
 /** The level of a quiet room, which the meter shows as zero. */
 const NOISE_FLOOR_DB = -50;
 
-export interface RecorderState {
+interface RecorderState {
   phase: 'idle' | 'recording' | 'paused' | 'stopped';
   /** The id of the file, and of the voice note that it will become. */
   draftId: string | null;

@@ -10,33 +10,36 @@ import {
   StopIcon,
   TrashIcon,
 } from '../../components/ui/icons';
-import { RecorderKey } from './RecorderKey';
+import { RecorderButton } from './RecorderButton';
 import type { RecorderControls } from './useRecorder';
 
 /** Delete, Record and Stop; once stopped, Delete, Play and Save. */
-export function RecorderKeys({ controls }: { controls: RecorderControls }) {
+export function RecorderButtons({ controls }: { controls: RecorderControls }) {
   const { t } = useTranslation(['media', 'common']);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { phase, playback } = controls;
 
-  const recordKey = {
+  const recordButton = {
     icon: MicrophoneIcon,
     variant: 'danger',
     disabled: controls.microphone.isRefused,
     onPress: controls.startRecording,
   } as const;
-  const pauseKey = { icon: PauseIcon, label: t('recorder.pause') };
-  const playKey = { icon: PlayIcon, label: t('recorder.play') };
-  const middleKeys = {
-    idle: { ...recordKey, label: t('recorder.record') },
-    recording: { ...pauseKey, onPress: controls.pauseRecording },
-    paused: { ...recordKey, label: t('recorder.resume') },
-    stopped: { ...(playback.isActive ? pauseKey : playKey), onPress: playback.togglePlayback },
+  const pauseButton = { icon: PauseIcon, label: t('recorder.pause') };
+  const playButton = { icon: PlayIcon, label: t('recorder.play') };
+  const middleButtons = {
+    idle: { ...recordButton, label: t('recorder.record') },
+    recording: { ...pauseButton, onPress: controls.pauseRecording },
+    paused: { ...recordButton, label: t('recorder.resume') },
+    stopped: {
+      ...(playback.isActive ? pauseButton : playButton),
+      onPress: playback.togglePlayback,
+    },
   };
 
   return (
     <Flex row gap="sm" align="stretch">
-      <RecorderKey
+      <RecorderButton
         icon={TrashIcon}
         label={t('common:actions.delete')}
         disabled={phase === 'idle'}
@@ -45,16 +48,16 @@ export function RecorderKeys({ controls }: { controls: RecorderControls }) {
           setIsConfirmingDiscard(true);
         }}
       />
-      <RecorderKey {...middleKeys[phase]} />
+      <RecorderButton {...middleButtons[phase]} />
       {phase === 'stopped' ? (
-        <RecorderKey
+        <RecorderButton
           icon={CheckCircleIcon}
           label={t('common:actions.save')}
           variant="primary"
           onPress={controls.saveRecording}
         />
       ) : (
-        <RecorderKey
+        <RecorderButton
           icon={StopIcon}
           label={t('recorder.stop')}
           variant={phase === 'recording' ? 'danger' : 'secondary'}

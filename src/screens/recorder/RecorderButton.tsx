@@ -8,10 +8,10 @@ import {
 import { Text } from '../../components/ui/Text';
 import { radii, spacing } from '../../theme/tokens';
 
-/** Three keys share the width, so a larger label would break within a word. */
+/** Three buttons share the width, so a larger label would break within a word. */
 const MAX_LABEL_SCALE = 1.2;
 
-interface RecorderKeyProps {
+interface RecorderButtonProps {
   label: string;
   icon: IconSource;
   variant?: RaisedVariant;
@@ -19,14 +19,14 @@ interface RecorderKeyProps {
   onPress: () => void;
 }
 
-export function RecorderKey({ icon, variant = 'secondary', ...props }: RecorderKeyProps) {
+export function RecorderButton({ icon, variant = 'secondary', ...props }: RecorderButtonProps) {
   const color = RAISED_COLORS[variant].content;
   return (
     <RaisedControl
       {...props}
       variant={variant}
       radius={radii.lg}
-      style={styles.key}
+      style={styles.button}
       faceStyle={styles.face}
     >
       <Icon source={icon} size="lg" color={color} weight="fill" />
@@ -38,6 +38,6 @@ export function RecorderKey({ icon, variant = 'secondary', ...props }: RecorderK
 }
 
 const styles = StyleSheet.create({
-  key: { flex: 1 },
+  button: { flex: 1 },
   face: { minHeight: 100, gap: spacing.xs, padding: spacing.xxs },
 });

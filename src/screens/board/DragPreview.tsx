@@ -5,7 +5,7 @@ import type { Pointer } from './boardLayout';
 import { CardContent } from './CardContent';
 import type { TouchedCard } from './useCardDrag';
 
-interface LiftedCardProps {
+interface DragPreviewProps {
   card: TouchedCard;
   width: number;
   pointer: SharedValue<Pointer>;
@@ -13,21 +13,25 @@ interface LiftedCardProps {
 }
 
 /** The copy of a card that follows the finger, above the columns, and fades out on release. */
-export function LiftedCard({ card, width, pointer, draggedCard }: LiftedCardProps) {
+export function DragPreview({ card, width, pointer, draggedCard }: DragPreviewProps) {
   const styles = useStyles();
   const { locationX, locationY } = card;
-  const motion = useAnimatedStyle(() => ({
+  const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: pointer.get().x - locationX },
       { translateY: pointer.get().y - locationY },
       { rotate: '-2deg' },
     ],
   }));
-  const fade = useAnimatedStyle(() => ({
+  const opacityStyle = useAnimatedStyle(() => ({
     opacity: withTiming(draggedCard.get() ? 1 : 0, { duration: durationsMs.release }),
   }));
   return (
-    <Animated.View aria-hidden pointerEvents="none" style={[styles.card, { width }, motion, fade]}>
+    <Animated.View
+      aria-hidden
+      pointerEvents="none"
+      style={[styles.card, { width }, positionStyle, opacityStyle]}
+    >
       <CardContent enrollment={card.enrollment} step={card.step} />
     </Animated.View>
   );
