@@ -45,7 +45,7 @@ async function findCard(stepName, personName) {
 /** The drag preview is a copy, which is hidden from screen readers. */
 function waitForCardCount(count) {
   return waitFor(() =>
-    expect(screen.getAllByText('8 days', { includeHiddenElements: true })).toHaveLength(count),
+    expect(screen.queryAllByText('8 days', { includeHiddenElements: true })).toHaveLength(count),
   );
 }
 
@@ -68,6 +68,8 @@ test('Move step', async () => {
 
   gesture.end();
 
+  // The card ignores presses until its drag preview has gone.
+  await waitForCardCount(0);
   await fireEvent.press(await findCard('Coffee', /Anna/));
   expect(await screen.findByText('Moved to Coffee')).toBeVisible();
 });
