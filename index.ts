@@ -1,8 +1,6 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 import { nativeAdapters } from './src/adapters/native';
-import { App } from './src/App';
+import { createApp } from './src/App';
 import { getApiBaseUrl } from './src/config/apiBaseUrl';
 
-const apiBaseUrl = getApiBaseUrl();
-registerRootComponent(() => createElement(App, { adapters: nativeAdapters, apiBaseUrl }));
+registerRootComponent(createApp(nativeAdapters, getApiBaseUrl()));

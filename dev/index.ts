@@ -1,12 +1,11 @@
 /** The browser preview's entry point: the phone app, on fakes for what a browser lacks. */
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 import { nativeAppState } from '../src/adapters/native/appState';
 import { nativeDevice } from '../src/adapters/native/device';
 import { nativeNetwork } from '../src/adapters/native/network';
 import { nativeSqlite } from '../src/adapters/native/sqlite';
-import { App } from '../src/App';
+import { createApp } from '../src/App';
 import { getApiBaseUrl } from '../src/config/apiBaseUrl';
 import { createFakeAdapters, type FakeAdapters } from './adapters';
 import { addFakeViews } from './adapters/views';
@@ -26,4 +25,4 @@ nativeAppState.subscribe(adapters.appState.setStatus);
 globalThis.fakeAdapters = adapters;
 
 const apiBaseUrl = globalThis.testApiBaseUrl ?? getApiBaseUrl();
-registerRootComponent(() => createElement(App, { adapters, apiBaseUrl }));
+registerRootComponent(createApp(adapters, apiBaseUrl));

@@ -1,6 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useState } from 'react';
+import type { ComponentType } from 'react';
 import type { AppAdapters } from './adapters';
 import { AppProviders } from './AppProviders';
 import { SessionService } from './services/auth/sessionService';
@@ -10,11 +10,17 @@ void preventAutoHideAsync();
 
 const routes = require.context('./routes');
 
-export function App({ adapters, apiBaseUrl }: { adapters: AppAdapters; apiBaseUrl: string }) {
-  const [sessionService] = useState(() => new SessionService(adapters, apiBaseUrl));
-  return (
-    <AppProviders adapters={adapters} sessionService={sessionService}>
-      <ExpoRoot context={routes} />
-    </AppProviders>
-  );
+/**
+ * Returns the root component. Android remounts it in the same runtime whenever it recreates the
+ * activity, so the session service, which holds the open database, is constructed outside it.
+ */
+export function createApp(adapters: AppAdapters, apiBaseUrl: string): ComponentType {
+  const sessionService = new SessionService(adapters, apiBaseUrl);
+  return function App() {
+    return (
+      <AppProviders adapters={adapters} sessionService={sessionService}>
+        <ExpoRoot context={routes} />
+      </AppProviders>
+    );
+  };
 }

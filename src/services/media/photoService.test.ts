@@ -49,6 +49,22 @@ test('a photo that was picked while Android destroyed the app is saved at launch
   expect(backend.listRows('people')).toMatchObject([{ photoKey: expect.any(String) }]);
 });
 
+test('a photo that was picked while Android destroyed only the activity is saved on return', async () => {
+  const { appState, images } = device.adapters;
+  images.pickerBehavior = 'destroysApp';
+  void photos.pickPhoto(anna.id);
+  await device.synchronize();
+  appState.setStatus('background');
+  const heldUpload = mediaServer.holdNextUpload();
+
+  appState.setStatus('active');
+  const finishUpload = await heldUpload;
+  finishUpload();
+  await synchronizeMedia(device);
+
+  expect(backend.listRows('people')).toMatchObject([{ photoKey: expect.any(String) }]);
+});
+
 test('the photo of a new person waits until the person has been pushed', async () => {
   await photos.pickPhoto(await capturePerson(device.workspace, { firstName: 'Boris' }));
 

@@ -1,6 +1,7 @@
 import { Semaphore } from 'async-mutex';
 import { addPhoto } from '../../db/repositories/photos';
 import { defineStoredValue } from '../../db/storedValues';
+import type { Unsubscribe } from '../../utils/emitter';
 import { logError } from '../../utils/logError';
 import type { ServiceContext } from '../serviceContext';
 import type { MediaStorage } from './mediaStorage';
@@ -16,7 +17,8 @@ const pickerPersonId = defineStoredValue<string>('pickerPersonId');
 
 export class PhotoService {
   private readonly downloadSemaphore = new Semaphore(MAX_CONCURRENT_DOWNLOADS);
-  private recovery: Promise<void> | undefined;
+  private recovery = Promise.resolve();
+  private unsubscribe: Unsubscribe | undefined;
 
   constructor(
     private readonly context: ServiceContext,
@@ -25,12 +27,15 @@ export class PhotoService {
   ) {}
 
   start(): void {
-    this.recovery = this.recoverPickedPhoto().catch((error: unknown) =>
-      logError('Recovering a picked photo', error),
-    );
+    this.scheduleRecovery();
+    // While the photo library is open, Android can destroy the activity and keep the process.
+    this.unsubscribe = this.context.adapters.appState.subscribe(status => {
+      if (status === 'active') this.scheduleRecovery();
+    });
   }
 
   async stop(): Promise<void> {
+    this.unsubscribe?.();
     await this.recovery;
   }
 
@@ -65,10 +70,19 @@ export class PhotoService {
     void this.uploads.uploadDueFiles();
   }
 
+  private scheduleRecovery(): void {
+    this.recovery = this.recovery
+      .then(() => this.recoverPickedPhoto())
+      .catch((error: unknown) => logError('Recovering a picked photo', error));
+  }
+
   private async recoverPickedPhoto(): Promise<void> {
     const { adapters, database } = this.context;
     const personId = await database.read(pickerPersonId.get);
-    if (personId) await this.savePickerResult(personId, await adapters.images.recoverPickedImage());
+    if (!personId) return;
+    const uri = await adapters.images.recoverPickedImage();
+    // `pickerPersonId` is otherwise kept, because the result can arrive after the `active` event.
+    if (uri !== null) await this.savePickerResult(personId, uri);
   }
 
   private async savePickerResult(personId: string, uri: string | null): Promise<boolean> {
