@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { TONES, type Tone } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -20,6 +21,7 @@ export function Banner({ message, tone = 'neutral', icon, action }: BannerProps)
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const isError = tone === 'danger';
+  useAnnouncement(message);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Flex row gap="sm" align="flex-start">
@@ -28,12 +30,7 @@ export function Banner({ message, tone = 'neutral', icon, action }: BannerProps)
           size="sm"
           color={foreground}
         />
-        <Text
-          variant="label"
-          color={foreground}
-          role={isError ? 'alert' : undefined}
-          aria-live="polite"
-        >
+        <Text variant="label" color={foreground} role={isError ? 'alert' : undefined}>
           {message}
         </Text>
       </Flex>

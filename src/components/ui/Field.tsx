@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/useTheme';
 import { Flex } from './Flex';
@@ -14,6 +15,7 @@ export interface FieldProps {
 
 /** Puts a label above a control, and its error or hint below it. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}, ${error}`);
   return (
     <Flex gap="xs">
       <Text variant="label" color="textSecondary" aria-hidden>
@@ -23,7 +25,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
       {error ? (
         <Flex row gap="xs" align="flex-start">
           <Icon source={WarningCircleIcon} size="sm" color="danger" />
-          <Text variant="label" color="danger" role="alert" aria-live="polite">
+          <Text variant="label" color="danger" role="alert">
             {error}
           </Text>
         </Flex>

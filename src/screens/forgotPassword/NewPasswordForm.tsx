@@ -10,6 +10,7 @@ import { buildRequiredTextSchema } from '../../components/form/validation';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { fieldLimits } from '../../domain/fieldLimits.generated';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSessionService } from '../../hooks/useAppContext';
 import { resetPassword } from '../../services/account/accessCodes';
 
@@ -32,9 +33,10 @@ export function NewPasswordForm({ instructions, onRequestCode }: NewPasswordForm
     initialValues: { resetCode: '', password: '' },
     onSubmit: values => resetPassword(sessionService, values),
   });
+  useAnnouncement(instructions);
   return (
     <FormScreen title={t('reset.title')} form={form} submitLabel={t('reset.submit')}>
-      <Text aria-live="polite">{instructions}</Text>
+      <Text>{instructions}</Text>
       <FormTextField
         form={form}
         name="resetCode"

@@ -7,6 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { Flex } from '../../components/ui/Flex';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMembership } from '../../hooks/useWorkspace';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { spacing } from '../../theme/tokens';
@@ -24,6 +25,8 @@ export function SelectionBar({ selection }: { selection: PeopleSelection }) {
   const [openAction, setOpenAction] = useState<(typeof BULK_ACTIONS)[number] | null>(null);
   const { personIds, endSelection } = selection;
   const count = personIds.length;
+  const countLabel = t('selection.count', { count });
+  useAnnouncement(countLabel);
   const sheetProps = { personIds, onClose: () => setOpenAction(null) };
   const handleEnrolled = () => {
     showSnackbar(t('selection.enrolled', { count }));
@@ -33,9 +36,7 @@ export function SelectionBar({ selection }: { selection: PeopleSelection }) {
   return (
     <View style={styles.bar}>
       <Flex row justify="space-between">
-        <Text variant="title" aria-live="polite">
-          {t('selection.count', { count })}
-        </Text>
+        <Text variant="title">{countLabel}</Text>
         <TextButton
           label={t('common:actions.cancel')}
           onPress={endSelection}

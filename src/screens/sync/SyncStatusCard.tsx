@@ -9,6 +9,7 @@ import { Icon } from '../../components/ui/Icon';
 import { ArrowsClockwiseIcon } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
 import { syncSummaryQuery } from '../../db/queries/sync';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -24,6 +25,7 @@ export function SyncStatusCard() {
   const { icon, tone, status, label } = useSyncBadge();
   const isSyncing = useSyncStatus('isSyncing');
   const lastSyncedAt = useLocalQuery(syncSummaryQuery).data?.lastSyncedAt;
+  useAnnouncement(label);
   return (
     <Card>
       <Flex row gap="md">
@@ -32,9 +34,7 @@ export function SyncStatusCard() {
           size="lg"
           color={status === 'synced' ? 'accent' : TONES[tone].foreground}
         />
-        <Text variant="section" aria-live="polite">
-          {label}
-        </Text>
+        <Text variant="section">{label}</Text>
       </Flex>
       <Text>{t(`explanations.${status}`)}</Text>
       {lastSyncedAt && (
