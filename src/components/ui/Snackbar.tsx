@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { hideSnackbar, snackbarStore } from '../../stores/snackbarStore';
@@ -12,6 +13,8 @@ const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 7_000;
 /** Clears the tab bar and the capture button. */
 const BOTTOM_OFFSET = 156;
+/** Clears a form's submit button, which is above the keyboard. */
+const KEYBOARD_OFFSET = 88;
 
 /** Shows the message of `showSnackbar`. Touches pass through it, except on its action. */
 export function Snackbar() {
@@ -31,10 +34,12 @@ export function Snackbar() {
 
   if (!message) return null;
   const { text, action } = message;
+  const bottom = insets.bottom + BOTTOM_OFFSET;
   return (
-    <View
+    <KeyboardStickyView
+      offset={{ opened: bottom - KEYBOARD_OFFSET }}
       pointerEvents="box-none"
-      style={[styles.snackbar, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.snackbar, { bottom }]}
     >
       <View pointerEvents="none" style={styles.text}>
         <Text color="textInverse">{text}</Text>
@@ -49,7 +54,7 @@ export function Snackbar() {
           }}
         />
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 
