@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { useIsCovered } from '../../hooks/useAppLock';
+import { overlayStore, registerOverlay } from '../../stores/overlayStore';
 import { durationsMs, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { LockGate } from '../lock/LockGate';
+import { OverlayWindow } from './OverlayWindow';
 
 interface OverlayProps {
   label: string;
@@ -27,21 +30,24 @@ export function Overlay({ label, position, onClose, style, children }: OverlayPr
   const insets = useSafeAreaInsets();
   const hasReducedMotion = useReducedMotion();
   const isCovered = useIsCovered();
+  const id = useId();
+  const isTopmost = useStore(overlayStore, ({ ids }) => ids.at(-1) === id);
+  useLayoutEffect(() => registerOverlay(id), [id]);
+
   return (
-    // The modal itself is not animated: iOS cannot present one while another is animating out.
-    <Modal
-      aria-label={isCovered ? undefined : label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <OverlayWindow
+      label={isCovered ? undefined : label}
+      isTopmost={isTopmost}
       onRequestClose={() => {
         if (!isCovered) onClose();
       }}
     >
-      {/* A modal is a window above the root view, and so above the root's gate. */}
+      {/* The window is above the root view, and so above the root's gate. */}
       <LockGate>
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the home bar, so it may also cover a sheet's padding for it.
+          keyboardVerticalOffset={position === 'bottom' ? -insets.bottom : 0}
           style={{
             flex: 1,
             justifyContent: position === 'bottom' ? 'flex-end' : 'center',
@@ -63,7 +69,7 @@ export function Overlay({ label, position, onClose, style, children }: OverlayPr
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </KeyboardAvoidingView>
       </LockGate>
-    </Modal>
+    </OverlayWindow>
   );
 }
 

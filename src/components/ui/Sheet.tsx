@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/useTheme';
@@ -8,6 +8,7 @@ import { Flex } from './Flex';
 import { IconButton } from './IconButton';
 import { XIcon } from './icons';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -41,13 +42,7 @@ export function Sheet({ title, onClose, footer, fullHeight, children }: SheetPro
         </Flex>
         <IconButton icon={XIcon} label={t('actions.close')} onPress={onClose} />
       </Flex>
-      {fullHeight ? (
-        <Flex grow>{children}</Flex>
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      )}
+      {fullHeight ? <Flex grow>{children}</Flex> : <SheetScrollView>{children}</SheetScrollView>}
       {footer && <View style={styles.footer}>{footer}</View>}
     </Overlay>
   );
@@ -64,6 +59,5 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.border,
   },
   header: { paddingLeft: spacing.gutter, paddingRight: spacing.sm, paddingVertical: spacing.xs },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 }));

@@ -1,9 +1,10 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { TextInput, View, type TextInputInstance } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { textStyles } from '../../theme/typography';
 import { createStyleHook, useTheme } from '../../theme/useTheme';
 import { Field, useFieldBoxStyles, type FieldProps } from './Field';
+import { useAutoFocus } from './useAutoFocus';
 
 type TextBoxProps = ComponentProps<typeof TextInput> & {
   label: string;
@@ -23,6 +24,7 @@ export function TextField({ hint, error, ...props }: TextFieldProps) {
 
 /** A text input whose `label` is for screen readers only. */
 export function TextBox({
+  ref,
   label,
   leading,
   trailing,
@@ -33,6 +35,9 @@ export function TextBox({
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInputInstance>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+  const autoFocus = useAutoFocus(inputRef, props.autoFocus);
   return (
     <View style={[boxStyles.box, isFocused && boxStyles.focused, isInvalid && boxStyles.invalid]}>
       {leading && <View style={styles.leading}>{leading}</View>}
@@ -42,6 +47,8 @@ export function TextBox({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         {...props}
+        ref={inputRef}
+        autoFocus={autoFocus}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, props.multiline && styles.multiline, props.style]}
