@@ -2,7 +2,8 @@
 import { globSync, readFileSync } from 'node:fs';
 import { exitWithMessage } from './environment';
 
-const DEVELOPMENT_SOURCE_PATTERN = /^\/?(benchmark|dev|e2e|integration|src\/test)\/|^\/?src\/.*\.test\./;
+const DEVELOPMENT_SOURCE_PATTERN =
+  /^\/?(benchmark|dev|e2e|integration|src\/test)\/|^\/?src\/.*\.test\./;
 
 for (const platform of ['ios', 'android']) {
   const sources = globSync(`${process.argv[2]}/_expo/static/js/${platform}/*.map`).flatMap(

@@ -16,6 +16,7 @@ from dev import seed_data
 from dev.logins import create_empty_church, create_login
 
 DAYS_PER_STEP = 9
+MAX_DAYS_BY_STEP = (4, 13, 24, 53)
 
 
 def seed_database(session: Session) -> None:
@@ -57,7 +58,7 @@ class ChurchSeeder:
         first_name, last_name = full_name.split()
         story = seed_data.STORIES[index % len(seed_data.STORIES)]
         step_count = (1, 2, 3, 4, 4, 3, 2, 4, 3, 4)[index % 10]
-        days_in_step = index % 4 if step_count == 1 else index * 5 % 13
+        days_in_step = index * 5 % MAX_DAYS_BY_STEP[step_count - 1]
         age = timedelta(days=(step_count - 1) * DAYS_PER_STEP + days_in_step, minutes=30 + index)
         met_at = self.writer.now - age
         is_settled = step_count == len(self.newcomer_step_ids)
@@ -77,7 +78,10 @@ class ChurchSeeder:
         )
         self._enroll_person(actor, person_id, self.newcomer_step_ids[:step_count], met_at)
         if is_settled and index % 2 == 1:
-            self._enroll_person(actor, person_id, self.baptism_step_ids[: index % 3 + 1], met_at)
+            step_ids = self.baptism_step_ids[: index // 3 % 3 + 1]
+            days_enrolled = len(step_ids) * DAYS_PER_STEP + index % 8
+            enrolled_at = self.writer.now - timedelta(days=days_enrolled)
+            self._enroll_person(actor, person_id, step_ids, max(met_at, enrolled_at))
         self._create_row(actor, rows.NoteRow, met_at, person_id=person_id, text=story.note)
         if step_count > 1:
             self._create_call(actor, person_id, story, met_at + timedelta(days=DAYS_PER_STEP))

@@ -10,15 +10,18 @@ import {
 } from '../db/repositories/calendarExports';
 import { getSyncState } from '../db/syncState';
 import { formatFullName } from '../domain/names';
+import type { Unsubscribe } from '../utils/emitter';
 import { createReconciler, reconcileEach, type Reconciler } from './reconciler';
-import type { ServiceContext } from './serviceContext';
+import type { DeviceServiceContext, ServiceContext } from './serviceContext';
 
 const EVENT_DURATION_MINUTES = 30;
-const TABLE_NAMES = ['calendarExports', 'people', 'syncState', 'tasks'];
+const TABLE_NAMES = ['calendarExports', 'people', 'tasks'];
 
 /** Keeps one event in the device's calendar for each exported task. */
-export function createCalendarExportService(context: ServiceContext): Reconciler {
-  const { adapters, database } = context;
+export function createCalendarExportService(context: DeviceServiceContext): Reconciler {
+  const { adapters, database, sync } = context;
+  let isAwaitingPull = false;
+  let unsubscribe: Unsubscribe | undefined;
 
   const reconciler = createReconciler(context, TABLE_NAMES, async () => {
     const { details, lastSyncedAt } = await database.read(async db => ({
@@ -26,7 +29,8 @@ export function createCalendarExportService(context: ServiceContext): Reconciler
       lastSyncedAt: (await getSyncState(db)).lastSyncedAt,
     }));
     // Until a pull from the beginning has ended, a missing task can still arrive.
-    const obsoleteIds = lastSyncedAt === null ? [] : listObsoleteTaskIds(details);
+    isAwaitingPull = lastSyncedAt === null;
+    const obsoleteIds = isAwaitingPull ? [] : listObsoleteTaskIds(details);
     if (obsoleteIds.length > 0) {
       await database.write(db => disableCalendarExports(db, obsoleteIds));
       await database.truncateLog();
@@ -47,6 +51,16 @@ export function createCalendarExportService(context: ServiceContext): Reconciler
 
   return {
     ...reconciler,
+    start() {
+      reconciler.start();
+      unsubscribe = sync.subscribeToCycles(() => {
+        if (isAwaitingPull) void reconciler.reconcile();
+      });
+    },
+    stop() {
+      unsubscribe?.();
+      return reconciler.stop();
+    },
     async removeOrphans() {
       await database.write(async db =>
         disableCalendarExports(db, listObsoleteTaskIds(await listCalendarExports(db))),

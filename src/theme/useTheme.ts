@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
 export type ColorMode = 'light' | 'dark';
@@ -9,12 +9,11 @@ const THEMES = {
   dark: { mode: 'dark', colors: darkColors },
 } as const;
 
-/** Overrides the system's light or dark mode for a subtree. */
-export const ColorModeOverride = createContext<ColorMode | null>(null);
+/** The system's mode at the root. A screen that is always dark provides its own. */
+export const ColorModeContext = createContext<ColorMode>('light');
 
 export function useTheme(): { mode: ColorMode; colors: Colors } {
-  const systemMode = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return THEMES[use(ColorModeOverride) ?? systemMode];
+  return THEMES[use(ColorModeContext)];
 }
 
 /** Builds a component's styles once for each mode, and returns the hook that selects them. */

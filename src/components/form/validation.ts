@@ -1,11 +1,12 @@
 import { t } from 'i18next';
 import { string, type StringSchema } from 'yup';
 import { normalizePhoneNumber, type Region } from '../../domain/phoneNumbers';
+import { sanitizeText } from '../../domain/text';
 
 /** Pass an entry of `fieldLimits`, which is generated from the server's rules. */
 export function buildTextSchema({ max }: { max: number }): StringSchema {
   return string()
-    .trim()
+    .transform(sanitizeText)
     .max(max, () => t('validation.tooLong', { max }));
 }
 
@@ -42,7 +43,3 @@ export const phoneSchema = string()
       return !text || normalizePhoneNumber(text, phoneRegion) !== null;
     },
   });
-
-export function trimToNull(text: string): string | null {
-  return text.trim() || null;
-}

@@ -5,7 +5,7 @@ import type { CameraHandle, CameraProps } from '../../adapters/camera';
 import { useAdapters } from '../../hooks/useAppContext';
 import { translateError } from '../../i18n/errors';
 import { radii } from '../../theme/tokens';
-import { ColorModeOverride } from '../../theme/useTheme';
+import { ColorModeContext } from '../../theme/useTheme';
 import { playSaveHaptic } from '../feedback';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -40,7 +40,7 @@ export function CameraSheet({ personId, onClose }: { personId: string; onClose: 
   };
 
   return (
-    <ColorModeOverride value="dark">
+    <ColorModeContext value="dark">
       <Sheet
         title={t('camera.title')}
         onClose={onClose}
@@ -76,7 +76,7 @@ export function CameraSheet({ personId, onClose }: { personId: string; onClose: 
           />
         </View>
       </Sheet>
-    </ColorModeOverride>
+    </ColorModeContext>
   );
 }
 

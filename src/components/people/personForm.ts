@@ -26,7 +26,7 @@ export interface PersonValues extends PhoneValues {
 }
 
 export const personFieldSchemas = {
-  firstName: buildRequiredTextSchema(fieldLimits.PersonRow.firstName).transform(sanitizeText),
+  firstName: buildRequiredTextSchema(fieldLimits.PersonRow.firstName),
   lastName: buildTextSchema(fieldLimits.PersonRow.lastName),
   phone: phoneSchema,
   email: buildEmailSchema(fieldLimits.PersonRow.email),

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { hideSnackbar, snackbarStore } from '../../stores/snackbarStore';
 import { radii, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/useTheme';
@@ -21,10 +22,10 @@ export function Snackbar() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message } = useStore(snackbarStore);
+  useAnnouncement(message?.text);
 
   useEffect(() => {
     if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(hideSnackbar, message.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [message]);

@@ -79,6 +79,7 @@ CREATE TABLE `enrollments` (
 );
 --> statement-breakpoint
 CREATE INDEX `enrollments_personId` ON `enrollments` (`personId`);--> statement-breakpoint
+CREATE INDEX `enrollments_pipelineId` ON `enrollments` (`pipelineId`,`status`,`personId`);--> statement-breakpoint
 CREATE INDEX `enrollments_stepId` ON `enrollments` (`stepId`,`status`,`enteredStepAt`);--> statement-breakpoint
 CREATE INDEX `enrollments_status` ON `enrollments` (`status`,`enteredStepAt`);--> statement-breakpoint
 CREATE TABLE `homeGroups` (
@@ -98,7 +99,7 @@ CREATE TABLE `interactions` (
 	`byMemberId` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `interactions_personId` ON `interactions` (`personId`);--> statement-breakpoint
+CREATE INDEX `interactions_personId` ON `interactions` (`personId`,`callOutcome`);--> statement-breakpoint
 CREATE TABLE `members` (
 	`id` text PRIMARY KEY NOT NULL,
 	`authUid` text,

@@ -93,6 +93,7 @@ export const enrollments = sqliteTable(
   },
   table => [
     index('enrollments_personId').on(table.personId),
+    index('enrollments_pipelineId').on(table.pipelineId, table.status, table.personId),
     index('enrollments_stepId').on(table.stepId, table.status, table.enteredStepAt),
     index('enrollments_status').on(table.status, table.enteredStepAt),
   ],
@@ -124,7 +125,7 @@ export const interactions = sqliteTable(
     callOutcome: text({ enum: ['reached', 'noAnswer', 'leftMessage'] }),
     byMemberId: text().notNull(),
   },
-  table => [index('interactions_personId').on(table.personId)],
+  table => [index('interactions_personId').on(table.personId, table.callOutcome)],
 );
 
 const defineRetractableColumns = () => ({

@@ -39,7 +39,7 @@ export function ClassificationSheet(props: ClassificationSheetProps) {
     return context.createError({ message: () => t(key, { name: duplicate.name }) });
   });
   const form = useForm({
-    schema: object({ name: nameSchema.transform(sanitizeText) }),
+    schema: object({ name: nameSchema }),
     initialValues: { name: classification?.name ?? '' },
     onSubmit: ({ name }) =>
       classification

@@ -15,14 +15,13 @@ import { Text } from '../../components/ui/Text';
 import type { PipelineDraft, StepDraft } from '../../db/repositories/pipelines';
 import { fieldLimits } from '../../domain/fieldLimits.generated';
 import { getNextOrder, swapOrder } from '../../domain/ordering';
-import { sanitizeText } from '../../domain/text';
 import { useAdapters } from '../../hooks/useAppContext';
 import { applyStepEdits, buildBlankStep, type StepEdit } from './drafts';
 import { ActiveStepRow, ArchivedStepRow } from './StepRows';
 import { StepSheet } from './StepSheet';
 
 export const pipelineSchema = object({
-  name: buildRequiredTextSchema(fieldLimits.PipelineRow.name).transform(sanitizeText),
+  name: buildRequiredTextSchema(fieldLimits.PipelineRow.name),
   steps: array().test({
     name: 'activeStep',
     message: () => translate('editor.noSteps', { ns: 'pipelines' }),

@@ -15,7 +15,7 @@ import { sanitizeText } from '../../domain/text';
 const { min, max } = fieldLimits.StepRow.staleAfterDays;
 
 const schema = object({
-  name: buildRequiredTextSchema(fieldLimits.StepRow.name).transform(sanitizeText),
+  name: buildRequiredTextSchema(fieldLimits.StepRow.name),
   staleAfterDays: buildIntegerSchema({ min, max }, () =>
     translate('step.invalidThreshold', { ns: 'pipelines', min, max }),
   ),

@@ -20,7 +20,7 @@ import { formatFullName } from '../../domain/names';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParameter } from '../../navigation/useRouteParameter';
 import { spacing } from '../../theme/tokens';
-import { ColorModeOverride } from '../../theme/useTheme';
+import { ColorModeContext } from '../../theme/useTheme';
 import { RecorderButtons } from './RecorderButtons';
 import { RecorderDisplay } from './RecorderDisplay';
 import { useRecorder } from './useRecorder';
@@ -28,10 +28,10 @@ import { useRecorder } from './useRecorder';
 export function RecorderScreen() {
   const isFocused = useIsFocused();
   return (
-    <ColorModeOverride value="dark">
+    <ColorModeContext value="dark">
       {isFocused && <StatusBar style="light" />}
       <Recorder />
-    </ColorModeOverride>
+    </ColorModeContext>
   );
 }
 

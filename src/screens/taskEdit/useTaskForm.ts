@@ -71,7 +71,7 @@ export function useTaskForm(
 
 function buildSchema(isAssigneeValid: (values: TaskValues) => boolean) {
   return object({
-    title: buildRequiredTextSchema(fieldLimits.TaskRow.title).transform(sanitizeText),
+    title: buildRequiredTextSchema(fieldLimits.TaskRow.title),
     dueAt: string()
       .nullable()
       .test({

@@ -20,12 +20,17 @@ import { buildFailure, getDueTimeMs, MAX_RETRY_DELAY_MS } from './uploadSchedule
 export class UploadQueue {
   private readonly mutex = new Mutex();
   private readonly stopController = new AbortController();
-  private unsubscribe: Unsubscribe | undefined;
+  private subscriptions: Unsubscribe[] = [];
+  private mayHaveUploads = true;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   /** Resolves once no upload is due, or the server is out of reach. It never rejects. */
   readonly uploadDueFiles = createSingleFlight(
-    () => this.drainQueue().catch((error: unknown) => logError('Uploading', error)),
+    () =>
+      this.drainQueue().catch((error: unknown) => {
+        this.mayHaveUploads = true;
+        logError('Uploading', error);
+      }),
     this.mutex,
   );
 
@@ -38,14 +43,19 @@ export class UploadQueue {
     this.mutex
       .runExclusive(() => this.recoverUploads())
       .catch((error: unknown) => logError('Recovering uploads', error));
-    // A cycle follows every save and every reconnection.
-    this.unsubscribe = this.context.sync.subscribeToCycles(isComplete => {
-      if (isComplete) void this.uploadDueFiles();
-    });
+    this.subscriptions = [
+      this.context.database.subscribe(tableNames => {
+        this.mayHaveUploads ||= tableNames.has('mediaFiles');
+      }),
+      // A cycle follows every save and every reconnection.
+      this.context.sync.subscribeToCycles(isComplete => {
+        if (isComplete && this.mayHaveUploads) void this.uploadDueFiles();
+      }),
+    ];
   }
 
   async stop(): Promise<void> {
-    this.unsubscribe?.();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
     this.stopController.abort();
     await this.mutex.runExclusive(() => clearTimeout(this.timer));
   }
@@ -79,7 +89,9 @@ export class UploadQueue {
   private async drainQueue(): Promise<void> {
     clearTimeout(this.timer);
     while (!this.stopController.signal.aborted) {
+      this.mayHaveUploads = false;
       const uploads = await this.listUploads();
+      this.mayHaveUploads ||= uploads.length > 0;
       const nowMs = this.context.adapters.clock.now().getTime();
       const upload = uploads.find(candidate => getDueTimeMs(candidate) <= nowMs);
       if (!upload) return this.scheduleRun(Math.min(...uploads.map(getDueTimeMs)) - nowMs);

@@ -23,7 +23,7 @@ interface NoteSheetProps {
 const NOTE_KINDS = ['note', 'comment', 'prayer'] as const;
 
 const schema = object({
-  text: buildRequiredTextSchema(fieldLimits.NoteRow.text).transform(sanitizeText),
+  text: buildRequiredTextSchema(fieldLimits.NoteRow.text),
 });
 
 export function NoteSheet({ personId, initialKind, onClose }: NoteSheetProps) {
