@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { normalizePhoneNumber, type Region } from '../../domain/phoneNumbers';
 import { extractPhoneDigits, splitSearchWords } from '../../domain/searchText';
 import type { Db } from '../database';
@@ -101,17 +101,20 @@ function buildAssigneeCondition(db: Db, { assigneeId }: PeopleFilters): SQL | un
   return eq(people.assigneeId, assigneeId);
 }
 
+/** A step's few people are listed up front. A pipeline can hold everyone, so it is probed. */
 function buildEnrollmentCondition(db: Db, { pipelineId, stepId }: PeopleFilters): SQL | undefined {
-  const condition = and(
-    pipelineId ? eq(enrollments.pipelineId, pipelineId) : undefined,
-    stepId ? eq(enrollments.stepId, stepId) : undefined,
+  const selectEnrolledIds = (...conditions: SQL[]) =>
+    db
+      .select({ id: enrollments.personId })
+      .from(enrollments)
+      .where(and(...conditions, eq(enrollments.status, 'active')));
+  const isOwnEnrollment = eq(enrollments.personId, people.id);
+  return and(
+    stepId ? inArray(people.id, selectEnrolledIds(eq(enrollments.stepId, stepId))) : undefined,
+    pipelineId
+      ? exists(selectEnrolledIds(eq(enrollments.pipelineId, pipelineId), isOwnEnrollment))
+      : undefined,
   );
-  if (!condition) return undefined;
-  const enrolledIds = db
-    .select({ id: enrollments.personId })
-    .from(enrollments)
-    .where(and(condition, eq(enrollments.status, 'active')));
-  return inArray(people.id, enrolledIds);
 }
 
 async function listActiveSteps(db: Db, personIds: string[], pipelineId: string | undefined) {

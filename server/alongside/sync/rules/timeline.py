@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic.alias_generators import to_camel
 
 from alongside.clock import convert_to_epoch_ms
-from alongside.errors import ForbiddenError, InvalidInputError
+from alongside.errors import ForbiddenError, InvalidInputError, NotFoundError
 from alongside.media.references import discard_media_file, require_media_file
 from alongside.models import FormerAssignment, MediaFile
 from alongside.sync.fields import get_creation_time_ms, validate_row
@@ -55,8 +55,11 @@ class EntryRules(TableRules[EntryT]):
             self.writer.record_removal(PersonRow, row.person_id, member_id=self.actor.member_id)
 
     def require_access_at_write_time(self, person_id: UUID) -> None:
-        if not self._has_lost_access_since(person_id, convert_to_epoch_ms(self.write_time)):
+        try:
             self.get_visible_row(PersonRow, person_id)
+        except NotFoundError:
+            if not self._has_lost_access_since(person_id, convert_to_epoch_ms(self.write_time)):
+                raise
 
     def _is_late_entry(self, row: EntryT) -> bool:
         """Return whether the actor wrote `row` before a reassignment ended their access."""
