@@ -1,6 +1,6 @@
 import { addTask, deleteTask, updateTask } from '../db/repositories/tasks';
 import { deleteAllRows } from '../db/rows';
-import { updateSyncState } from '../db/syncState';
+import { getSyncState, updateSyncState } from '../db/syncState';
 import { buildPerson } from '../test/factories';
 import { createSignedInDevice } from '../test/fakeDevices';
 import { waitUntil } from '../test/waitUntil';
@@ -30,10 +30,10 @@ async function setUpExport() {
 }
 
 /** Leaves the database as the first page of a reset does, before any task has arrived. */
-function startReset(workspace) {
+function startReset(workspace, cursor = null) {
   return workspace.database.write(async db => {
     await deleteAllRows(db);
-    await updateSyncState(db, { cursor: null, lastSyncedAt: null });
+    await updateSyncState(db, { cursor, lastSyncedAt: null });
   });
 }
 
@@ -136,11 +136,12 @@ test('an export survives a reset', async () => {
 });
 
 test('a reset that ends without the task removes its event', async () => {
-  const { calendar, workspace, listEvents } = await setUpExport();
-  await startReset(workspace);
+  const { device, calendar, workspace, listEvents } = await setUpExport();
+  const { cursor } = await workspace.database.read(getSyncState);
+  await startReset(workspace, cursor);
   await listEvents();
 
-  await workspace.database.write(db => updateSyncState(db, { lastSyncedAt: exportedTask.dueAt }));
+  await device.synchronize();
 
   await waitUntil(() => expect(calendar.events.size).toBe(0));
 });
