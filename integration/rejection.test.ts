@@ -74,6 +74,19 @@ test('a rejected deletion brings the person’s timeline back', async () => {
   });
 });
 
+test('a rejected deletion restores the timeline even if the next pull fails', async () => {
+  const { volunteer, personId } = await createChurch();
+  const device = await startDevice(volunteer);
+  await addNote(device.workspace, { personId, kind: 'note', text: 'Met today' });
+  await device.synchronize();
+  await deletePerson(device.workspace, personId);
+
+  await synchronizeWith(device, loseRequest(PULL_PATH));
+  await device.synchronize();
+
+  expect(await device.listRows('notes')).toMatchObject([{ text: 'Met today' }]);
+});
+
 test('a rollback during a demotion that is undone before the next pull loses no row', async () => {
   const { leader, personId } = await createChurch();
   const staff = await createLogin('staff', leader);

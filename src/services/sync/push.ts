@@ -22,15 +22,14 @@ const MAX_BATCH_MUTATIONS = 500;
 const MAX_BATCH_CHARACTERS = 256_000;
 const PUSH_TIMEOUT_MS = 90_000;
 
-/** Sends the pending mutations in order, until none is left, and returns the rejected ones. */
-export async function pushMutations(context: ServiceContext): Promise<OutboxEntry[]> {
-  const rejectedEntries: OutboxEntry[] = [];
+/** Sends the pending mutations in order, until none is left. */
+export async function pushMutations(context: ServiceContext): Promise<void> {
   for (;;) {
     const entries = await context.database.read(db =>
       listPendingMutations(db, MAX_BATCH_MUTATIONS),
     );
-    if (entries.length === 0) return rejectedEntries;
-    rejectedEntries.push(...(await pushBatch(context, limitBatchSize(entries))));
+    if (entries.length === 0) return;
+    await pushBatch(context, limitBatchSize(entries));
   }
 }
 
@@ -43,7 +42,7 @@ function limitBatchSize(entries: OutboxEntry[]): OutboxEntry[] {
   return entries;
 }
 
-async function pushBatch(context: ServiceContext, entries: OutboxEntry[]): Promise<OutboxEntry[]> {
+async function pushBatch(context: ServiceContext, entries: OutboxEntry[]): Promise<void> {
   const mutations = entries.map(({ id, table, op, fields, clientTime }) => ({
     id,
     table,
@@ -75,12 +74,15 @@ async function pushBatch(context: ServiceContext, entries: OutboxEntry[]): Promi
     for (const { entry, result } of rejected) await rollBackMutation(db, entry, result);
     await reapplyPendingMutations(db);
   });
-  return rejected.map(({ entry }) => entry);
 }
 
 async function rollBackMutation(db: Db, entry: OutboxEntry, result: MutationResult): Promise<void> {
   if (result.serverRow) {
     await upsertRows(db, entry.table, [result.serverRow as MutationFields]);
+    // The rows that were deleted with a person return only with a pull from the beginning.
+    if (entry.table === 'people' && entry.op === 'delete') {
+      await updateSyncState(db, { cursor: null });
+    }
   } else {
     await deleteRows(db, entry.table, [entry.fields.id]);
   }

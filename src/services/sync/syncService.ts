@@ -98,15 +98,10 @@ export class SyncService {
   }
 
   private async pushAndPull(): Promise<void> {
-    const { database } = this.context;
-    const { cursor } = await database.read(getSyncState);
     try {
-      const rejectedEntries = await pushMutations(this.context);
-      // A rollback restores a deleted person, but not the rows that were deleted with them.
-      const isMissingRows = rejectedEntries.some(
-        ({ table, op }) => table === 'people' && op === 'delete',
-      );
-      await pullChanges(this.context, isMissingRows ? null : cursor, progress =>
+      await pushMutations(this.context);
+      const { cursor } = await this.context.database.read(getSyncState);
+      await pullChanges(this.context, cursor, progress =>
         this.store.setState({ connection: 'online', progress }),
       );
       this.store.setState({ progress: null });
