@@ -12,9 +12,11 @@ export type Db = SqliteRemoteDatabase & {
   runSql: SqliteConnection['query'];
 };
 
-// `secure_delete` overwrites deleted rows.
+// `secure_delete` overwrites deleted rows. The checkpoint interval spans several pull pages, each
+// of which rewrites much of every index.
 const CONNECTION_PRAGMAS = `
   pragma journal_mode = wal;
+  pragma wal_autocheckpoint = 16384;
   pragma secure_delete = on;
   pragma busy_timeout = 5000;
   pragma cache_size = -32768;
